@@ -11,7 +11,6 @@ export * from './orbit/frames';
 export type { Orbit } from './orbit/orbit';
 export * from './orbit/position';
 export * from './orbit/trajectory';
-export * from './sightings/arc';
 export { brightnessOf, type Brightness } from './sightings/brightness';
 export * from './sightings/filter';
 export * from './sightings/outlook';

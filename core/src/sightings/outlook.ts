@@ -16,14 +16,14 @@ export type Outlook = { sightings: Prediction[] } & (
   | { kind: 'sightings'; knownUntilMs: number; isCutShort: boolean }
   | { kind: 'offSeason'; returnsAroundMs: number | null }
   | { kind: 'neverVisible' }
-  | { kind: 'outOfDate' }
+  | { kind: 'outOfDate'; knownUntilMs: number | null }
 );
 
 export function outlookFor(ephemeris: Ephemeris, place: Coordinates, nowMs: number): Outlook {
   if (Math.abs(place.lat) > FARTHEST_LATITUDE_DEG) return { kind: 'neverVisible', sightings: [] };
 
   const trustedMs = trustedUntilMs(ephemeris, nowMs);
-  if (trustedMs === null) return { kind: 'outOfDate', sightings: [] };
+  if (trustedMs === null) return { kind: 'outOfDate', sightings: [], knownUntilMs: null };
 
   const isCutShort = trustedMs < nowMs + OUTLOOK_MS;
   const knownUntilMs = Math.min(trustedMs, nowMs + OUTLOOK_MS);
@@ -31,7 +31,7 @@ export function outlookFor(ephemeris: Ephemeris, place: Coordinates, nowMs: numb
   if (sightings.length > 0) return { kind: 'sightings', sightings, knownUntilMs, isCutShort };
 
   // Having seen only some of the days, it cannot say that there are no passes.
-  if (isCutShort) return { kind: 'outOfDate', sightings };
+  if (isCutShort) return { kind: 'outOfDate', sightings, knownUntilMs };
   return {
     kind: 'offSeason',
     sightings,
