@@ -27,6 +27,8 @@ export async function serve(app: FastifyInstance, services: Services): Promise<v
     if (err) log.fatal({ err }, 'Shutting down after an error');
     else log.info({ signal }, 'Shutting down');
 
+    // Or a connection that is busy now would idle on after its reply, and hold up the close.
+    app.server.keepAliveTimeout = 1;
     await Promise.all([app.close(), stopSchedule(), stopWorkers()]);
     await services.close();
   });

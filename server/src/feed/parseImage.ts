@@ -3,7 +3,7 @@ import { DomUtils } from 'htmlparser2';
 
 import type { Block } from '@sighting/core';
 
-import { hasClassLike, plainTextOf } from './plainText';
+import { hasClassLike, onOneLine, plainTextOf } from './plainText';
 
 /** As wide as a large phone's screen. The originals are up to twice that. */
 const WANTED_WIDTH_PX = 1024;
@@ -18,14 +18,14 @@ export function parseImage(image: Element, articleUrl: string): Block | null {
     .find((candidate) => candidate?.protocol === 'https:');
   if (!url) return null;
 
-  const captionParts = captionOf(image)?.children ?? [];
+  const captionParts = captionAround(image)?.children ?? [];
   const credits = captionParts.filter((part) => isTag(part) && hasClassLike(part, ['hds-credits']));
   return {
     type: 'image',
     url: url.href,
-    alt: image.attribs.alt?.trim() || null,
+    alt: onOneLine(image.attribs.alt ?? '') || null,
     caption: plainTextOf(captionParts.filter((part) => !credits.includes(part))) || null,
-    credit: plainTextOf(credits) || null,
+    credit: plainTextOf(credits).replace(/^credits?: /i, '') || null,
   };
 }
 
@@ -38,16 +38,10 @@ function addressesWideEnough({ attribs: { srcset = '' } }: Element): (string | u
     .map(({ address }) => address);
 }
 
-/** HTML puts a caption inside its figure. NASA mostly puts it just after. */
-function captionOf(image: Element): Element | undefined {
-  const figure = figureAround(image);
-  if (!figure) return undefined;
-  return [...figure.children.filter(isTag), DomUtils.nextElementSibling(figure)]
-    .filter((element) => element !== null)
-    .find((element) => element.name === 'figcaption');
-}
-
-function figureAround({ parent }: Element): Element | null {
+/** NASA puts a caption outside its figure, so the search widens until it meets another image. */
+function captionAround({ parent }: Element): Element | null {
   if (!parent || !isTag(parent)) return null;
-  return parent.name === 'figure' ? parent : figureAround(parent);
+  const firstTwoImages = DomUtils.getElementsByTagName('img', parent, true, 2);
+  if (firstTwoImages.length > 1) return null;
+  return DomUtils.findOne(({ name }) => name === 'figcaption', parent) ?? captionAround(parent);
 }

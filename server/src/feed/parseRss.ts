@@ -7,7 +7,7 @@ import type { Article, Post } from '@sighting/core';
 
 import { reasonOf } from '../log';
 import { parseBlocks } from './parseBlocks';
-import { plainTextOf, shortened } from './plainText';
+import { onOneLine, plainTextOf, shortened } from './plainText';
 
 /** NASA's pages have ten items, with at most 62,000 characters of HTML each. */
 const MAX_ITEMS = 100;
@@ -36,7 +36,7 @@ export function parseRss(xml: string): { items: FeedItem[]; faults: string[] } {
 }
 
 function readItem(item: Element): FeedItem {
-  const title = textOfHtml(fieldOf(item, /^title$/));
+  const title = onOneLine(fieldOf(item, /^title$/));
   if (!title) throw new Error('It has no title');
 
   const link = URL.parse(fieldOf(item, /^link$/));
@@ -47,7 +47,7 @@ function readItem(item: Element): FeedItem {
 
   const description = fieldOf(item, /^description$/);
   // WordPress marks a cut summary with "[…]".
-  const summary = textOfHtml(description).replace(/ ?\[…]$/, '…');
+  const summary = plainTextOf(parseDocument(description).children).replace(/ ?\[…]$/, '…');
   // A feed may choose any prefix for the namespace of content:encoded.
   const blocks = parseBlocks(fieldOf(item, /:encoded$/) || description, link.href);
 
@@ -67,10 +67,6 @@ function fieldOf(item: Element, name: RegExp): string {
   const text = field ? DomUtils.textContent(field).trim() : '';
   if (text.length > MAX_HTML_CHARACTERS) throw new Error('It is too long');
   return text;
-}
-
-function textOfHtml(html: string): string {
-  return plainTextOf(parseDocument(html).children);
 }
 
 function idOf(guid: string): string {

@@ -34,13 +34,14 @@ export function hasClassLike(element: Element, fragments: string[]): boolean {
   return fragments.some((fragment) => element.attribs.class?.includes(fragment));
 }
 
-/** What a reader would see, on one line. Control characters go too: PostgreSQL refuses a NUL. */
+/** What a reader would see. */
 export function plainTextOf(nodes: AnyNode[]): string {
-  return nodes
-    .map(rawTextOf)
-    .join('')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
+  return onOneLine(nodes.map(rawTextOf).join(''));
+}
+
+/** Control characters go too: PostgreSQL refuses a NUL. */
+export function onOneLine(text: string): string {
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
 /** Cuts between characters, never inside one. */
