@@ -3,10 +3,10 @@ import { trustedUntilMs, type Ephemeris } from '../orbit/ephemeris';
 import { DAY_MS } from '../time';
 import { predictSightings, type Prediction } from './predict';
 
-export const OUTLOOK_MS = 10 * DAY_MS;
+const OUTLOOK_MS = 10 * DAY_MS;
 
 /** Seasons follow the orbit's plane, which old elements still get right to about a day. */
-const RETURN_ESTIMATE_MS = 90 * DAY_MS;
+export const RETURN_ESTIMATE_MS = 90 * DAY_MS;
 
 /** The track reaches 51.8°, and the station stands 10° up for at most 13° around it. */
 const FARTHEST_LATITUDE_DEG = 64.8;

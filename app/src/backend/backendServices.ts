@@ -1,0 +1,48 @@
+import {
+  articleSchema,
+  cloudForecastSchema,
+  feedSchema,
+  positionRecordSchema,
+} from '@sighting/core';
+
+import type { PushToken } from '../services/backend';
+import type { Services } from '../services/services';
+import { backendClient } from './client';
+import { backendOrbitSource } from './orbitSource';
+import { backendPushRegistrar } from './pushRegistrar';
+
+export type BackendServices = Pick<
+  Services,
+  'orbitSource' | 'positionSource' | 'contentFeed' | 'cloudSource' | 'pushRegistrar' | 'diagnostics'
+>;
+
+/** The next position is asked for in 5 s, so a slow one is dropped and not retried. */
+const POSITION_OPTIONS = { timeout: 4000, retry: 0 };
+
+export function backendServices(backendUrl: string, pushToken: PushToken): BackendServices {
+  const client = backendClient(backendUrl);
+  return {
+    orbitSource: backendOrbitSource(client),
+    pushRegistrar: backendPushRegistrar(client, pushToken),
+    positionSource: {
+      fetchPosition: async () =>
+        positionRecordSchema.parse(
+          await client.get('v1/satellites/25544', POSITION_OPTIONS).json(),
+        ),
+    },
+    contentFeed: {
+      fetchFeed: async () => feedSchema.parse(await client.get('v1/feed').json()),
+      fetchArticle: async (postId) =>
+        articleSchema.parse(await client.get(`v1/posts/${postId}`).json()),
+    },
+    cloudSource: {
+      fetchForecast: async (cell) =>
+        cloudForecastSchema.parse(await client.post('v1/clouds', { json: cell }).json()),
+    },
+    diagnostics: {
+      async send(diagnostic) {
+        await client.post('v1/diagnostics', { json: diagnostic });
+      },
+    },
+  };
+}

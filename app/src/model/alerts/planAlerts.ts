@@ -1,0 +1,106 @@
+import { RETURN_ESTIMATE_MS, type Outlook } from '@sighting/core';
+
+import type { Wording } from '../../i18n/wording';
+import type { Settings } from '../settings';
+import { resolvePass, type PassRef, type PlacedSighting } from '../sightings/placedSighting';
+import { briefingText } from '../words/sighting';
+import { localTime, markedClockText } from '../words/time';
+import type { PlannedAlert } from './plannedAlert';
+import { isQuietTime } from './quietHours';
+import { alertTimeMs, choicesById, isWanted, type Reminder } from './reminders';
+
+/** One of these is kept for the notice to open the app. */
+const MAX_PENDING = 20;
+
+export interface PlanInputs {
+  nowMs: number;
+  settings: Settings;
+  wording: Wording;
+  /** The active place's sightings, and those elsewhere that have a reminder on. */
+  sightings: PlacedSighting[];
+  reminders: Reminder[];
+  testSighting: PlacedSighting | null;
+  /** Passes whose alert has gone off. They get no second one when their start moves. */
+  alerted: PassRef[];
+  /** When `sightings` stops being the whole story, or null if opening the app would bring no more. */
+  runsOutAtMs: number | null;
+}
+
+/** Every alert that should be pending, in order of time. */
+export function planAlerts(inputs: PlanInputs): PlannedAlert[] {
+  const { nowMs, settings, sightings, testSighting } = inputs;
+  if (!settings.notificationsOn) return [];
+
+  const choices = choicesById(inputs.reminders, sightings);
+  const alerted = inputs.alerted.map((pass) => resolvePass(sightings, pass));
+  const wanted = sightings
+    .filter((sighting) => isWanted(sighting, choices, settings) && !alerted.includes(sighting))
+    .sort((a, b) => Date.parse(a.start) - Date.parse(b.start));
+  const byHand = [
+    ...(testSighting ? [testSighting] : []),
+    ...wanted.filter(({ id }) => choices.has(id)),
+  ];
+  const byThreshold = wanted.filter(({ id }) => !choices.has(id));
+
+  const inOrderOfClaim = [
+    ...byHand.map((sighting) => sightingAlert(sighting, inputs)),
+    ...byThreshold.map((sighting) => hushedInQuietHours(sightingAlert(sighting, inputs), inputs)),
+  ].filter(({ fireAtMs }) => fireAtMs > nowMs);
+
+  const plan = inOrderOfClaim.slice(0, MAX_PENDING - 1);
+  const leftOutMs = inOrderOfClaim.slice(plan.length).map(({ fireAtMs }) => fireAtMs);
+  const endsAtMs = Math.min(inputs.runsOutAtMs ?? Infinity, ...leftOutMs);
+  if (endsAtMs < Infinity) plan.push(hushedInQuietHours(refreshNotice(endsAtMs, inputs), inputs));
+
+  return plan.sort((a, b) => a.fireAtMs - b.fireAtMs);
+}
+
+export function runsOutAtMs(outlook: Outlook, nowMs: number): number | null {
+  switch (outlook.kind) {
+    case 'sightings':
+    case 'outOfDate':
+      return outlook.knownUntilMs;
+    case 'offSeason':
+      return outlook.returnsAroundMs ?? nowMs + RETURN_ESTIMATE_MS;
+    case 'neverVisible':
+      return null;
+  }
+}
+
+function sightingAlert(sighting: PlacedSighting, { settings, wording }: PlanInputs): PlannedAlert {
+  const { id, place, start, isTest } = sighting;
+  return {
+    id,
+    fireAtMs: alertTimeMs(sighting, settings),
+    // The clock time, and not "in 10 minutes": an alert may be read late.
+    title: wording.t(isTest ? 'alert.testTitle' : 'alert.title', {
+      place: place.name,
+      time: markedClockText(wording, place, start),
+    }),
+    body: briefingText(wording, sighting),
+    silent: false,
+    payload: { type: 'sighting', sightingId: id },
+  };
+}
+
+/** Due at the last noon before the plan ends, or at the next noon if that one has passed. */
+function refreshNotice(endsAtMs: number, { nowMs, wording }: PlanInputs): PlannedAlert {
+  const end = localTime(Math.max(endsAtMs, nowMs), wording.phoneTimeZone);
+  const lastNoon = end
+    .minus({ days: end.hour < 12 ? 1 : 0 })
+    .set({ hour: 12 })
+    .startOf('hour');
+  const noon = lastNoon.toMillis() > nowMs ? lastNoon : lastNoon.plus({ days: 1 });
+  return {
+    id: 'refresh',
+    fireAtMs: noon.toMillis(),
+    title: wording.t('alert.refreshTitle'),
+    body: wording.t('alert.refreshBody'),
+    silent: false,
+    payload: { type: 'refresh' },
+  };
+}
+
+function hushedInQuietHours(alert: PlannedAlert, { settings, wording }: PlanInputs): PlannedAlert {
+  return { ...alert, silent: isQuietTime(settings, alert.fireAtMs, wording.phoneTimeZone) };
+}
