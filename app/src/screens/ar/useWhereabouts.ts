@@ -1,0 +1,37 @@
+import { DAY_MS } from '@sighting/core';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useWording } from '../../i18n/WordingContext';
+import { earthFieldAt, type EarthField } from '../../model/ar/magnetism';
+import { atPrecision, distanceKm, type Place } from '../../model/places/place';
+import { isOnPhoneClock, localTime } from '../../model/words/time';
+import { useServices } from '../../services/ServicesContext';
+import { useNowMs } from '../../state/moment';
+import { useSetting } from '../../state/settings';
+
+/** From this far away, an overhead pass looks about 7° different. */
+const FAR_KM = 50;
+
+/** What depends on where the phone itself is. Without a fix, the place shown has to do. */
+export function useWhereabouts(place: Place): { earthField: EarthField; isFarFromPlace: boolean } {
+  const wording = useWording();
+  const { location } = useServices();
+  const [precision] = useSetting('precision');
+  const todayMs = useNowMs(DAY_MS);
+  const { data: fix } = useQuery({
+    queryKey: ['fix', precision],
+    queryFn: () => location.currentFix().then((exact) => exact && atPrecision(exact, precision)),
+    gcTime: 0,
+  });
+
+  return useMemo(
+    () => ({
+      earthField: earthFieldAt(fix ?? place, todayMs),
+      isFarFromPlace: fix
+        ? distanceKm(fix, place) > FAR_KM
+        : !isOnPhoneClock(wording, localTime(todayMs, place.timeZone)),
+    }),
+    [fix, place, todayMs, wording],
+  );
+}
