@@ -9,22 +9,15 @@ import { LANGUAGES } from './src/i18n/languages';
 import { TEXTS } from './src/i18n/texts';
 import { DARK } from './src/ui/palettes';
 
-const {
-  APP_ID = 'app.spacestationsighting',
-  EAS_BUILD_PROFILE,
-  EXPO_PUBLIC_BACKEND_URL,
-  EXPO_PUBLIC_MAPBOX_TOKEN,
-  GOOGLE_SERVICES_JSON,
-  NODE_ENV,
-} = process.env;
+const APP_ID = process.env.APP_ID ?? 'app.spacestationsighting';
+const easProfile = process.env.EAS_BUILD_PROFILE;
+const mapboxToken = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
 
-const isRelease = EAS_BUILD_PROFILE
-  ? EAS_BUILD_PROFILE !== 'development'
-  : NODE_ENV === 'production';
-if (isRelease && !/^https:\/\/\S+$/.test(EXPO_PUBLIC_BACKEND_URL ?? '')) {
+const isRelease = easProfile ? easProfile !== 'development' : process.env.NODE_ENV === 'production';
+if (isRelease && !/^https:\/\/\S+$/.test(process.env.EXPO_PUBLIC_BACKEND_URL ?? '')) {
   throw new Error('A release build needs EXPO_PUBLIC_BACKEND_URL to be an https address.');
 }
-if (EXPO_PUBLIC_MAPBOX_TOKEN && !EXPO_PUBLIC_MAPBOX_TOKEN.startsWith('pk.')) {
+if (mapboxToken && !mapboxToken.startsWith('pk.')) {
   throw new Error(
     'EXPO_PUBLIC_MAPBOX_TOKEN ships in the app, so it must be a public token (pk.…).',
   );
@@ -72,7 +65,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
-    googleServicesFile: GOOGLE_SERVICES_JSON,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
@@ -91,6 +84,7 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   plugins: [
     '@rnmapbox/maps',
     'expo-background-task',

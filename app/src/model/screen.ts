@@ -15,15 +15,8 @@ function overlaps(a: Box, b: Box): boolean {
   return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 }
 
-/** Keeps each item whose box is clear of those kept before it, and of what is `taken` already. */
-export function withoutOverlaps<T>(items: T[], boxOf: (item: T) => Box, taken: Box[] = []): T[] {
-  const boxes = [...taken];
-  return items.filter((item) => {
-    const box = boxOf(item);
-    const isClear = !boxes.some((other) => overlaps(box, other));
-    if (isClear) boxes.push(box);
-    return isClear;
-  });
+export function isClearOf(box: Box, others: Box[]): boolean {
+  return !others.some((other) => overlaps(box, other));
 }
 
 /** Roughly: Chinese and Japanese characters are square, and others about half as wide. */

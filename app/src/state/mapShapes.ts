@@ -8,7 +8,9 @@ import { useTrustedOrbit } from './stationPosition';
 
 /** Each shape stays the same object until it moves, so that a map redraws only what did. */
 export function useMapShapes(position: StationPosition | null): MapShapes {
-  const minuteMs = useNowMs(MINUTE_MS);
+  const phoneMinuteMs = useNowMs(MINUTE_MS);
+  // By the position's own time, so that the track meets a live marker even if the phone's clock is out.
+  const minuteMs = position ? Math.floor(position.timestamp / 60) * MINUTE_MS : phoneMinuteMs;
   const orbit = useTrustedOrbit(minuteMs);
   const activePlace = useForecast()?.place;
 

@@ -11,7 +11,7 @@ export async function refreshOrbit(
   data: AppData,
   { orbitSource }: Pick<Services, 'orbitSource'>,
 ): Promise<void> {
-  await data.queries.fetchQuery({
+  await data.queries.query({
     ...ORBIT_QUERY,
     queryFn: async () => {
       const [elements, trajectory] = await Promise.allSettled([

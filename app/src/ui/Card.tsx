@@ -1,15 +1,12 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { Column } from './layout';
-import { radius, space, usePalette } from './theme';
+import { radius, space, themedStyles } from './theme';
 
 export function Card({ style, ...rest }: ComponentProps<typeof Column>): ReactElement {
-  const backgroundColor = usePalette().card;
-  return (
-    <Column
-      gap="m"
-      style={[{ backgroundColor, borderRadius: radius.card, padding: space.l }, style]}
-      {...rest}
-    />
-  );
+  return <Column gap="m" style={[useStyles().card, style]} {...rest} />;
 }
+
+const useStyles = themedStyles((palette) => ({
+  card: { backgroundColor: palette.card, borderRadius: radius.card, padding: space.l },
+}));

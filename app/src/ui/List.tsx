@@ -20,7 +20,7 @@ interface RowProps {
 export function List({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <Card style={styles.list}>
+    <Card gap={undefined} style={styles.list}>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={index}>
           {index > 0 && <View style={styles.line} />}
@@ -95,7 +95,7 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...row }: SwitchProps): 
 }
 
 const useStyles = themedStyles((palette) => ({
-  list: { gap: 0, paddingVertical: 0 },
+  list: { paddingVertical: 0 },
   line: { height: StyleSheet.hairlineWidth, backgroundColor: palette.line },
   row: { minHeight: 56, paddingVertical: space.m },
   inert: { pointerEvents: 'none' },

@@ -1,5 +1,5 @@
 import { cityAt, cityTable, type City } from '../places/cityTable';
-import { textWidth, withoutOverlaps, type Box, type Point } from '../screen';
+import { isClearOf, textWidth, type Box, type Point } from '../screen';
 import { coordinatesUnder, screenPointOf, type Frame } from './viewport';
 
 export const CITY_FONT_SIZE = 12;
@@ -32,7 +32,17 @@ export function cityLabelsIn(frame: Frame): CityLabel[] {
     const city = cityAt(row);
     candidates.push({ city, ...screenPointOf(frame, city)! });
   }
-  return withoutOverlaps(candidates, boxOf);
+  return withoutOverlaps(candidates);
+}
+
+function withoutOverlaps(labels: CityLabel[]): CityLabel[] {
+  const taken: Box[] = [];
+  return labels.filter((label) => {
+    const box = boxOf(label);
+    const hasRoom = isClearOf(box, taken);
+    if (hasRoom) taken.push(box);
+    return hasRoom;
+  });
 }
 
 function boxOf({ x, y, city }: CityLabel): Box {

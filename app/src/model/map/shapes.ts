@@ -66,16 +66,14 @@ export function stationShapes(station: StationPosition, track: TrackPoint[]): St
   const stationMs = station.timestamp * SECOND_MS;
   const past = track.filter(({ timeMs }) => timeMs < stationMs).map(({ position }) => position);
   const future = track.filter(({ timeMs }) => timeMs > stationMs).map(({ position }) => position);
-  // On a phone whose clock is far out, the live position is not on this track at all.
-  const joint = past.length > 0 && future.length > 0 ? [marker.coordinates] : [];
 
   const radiusDeg =
     footprintRadiusRad(EARTH_RADIUS_KM, EARTH_RADIUS_KM + station.altitudeKm) / RAD_PER_DEG;
   const circle = geoCircle().center([station.lon, station.lat]).radius(radiusDeg).precision(10)();
   return {
     marker,
-    pastTrack: cutLine([...past, ...joint]),
-    futureTrack: cutLine([...joint, ...future]),
+    pastTrack: cutLine([...past, marker.coordinates]),
+    futureTrack: cutLine([marker.coordinates, ...future]),
     footprint: cutPolygon(circle),
     footprintEdge: cutLine(circle.coordinates[0]!),
   };

@@ -24,7 +24,6 @@ export interface City extends PlaceDetails {
 
 /** The table is large, so it is not evaluated until a screen needs it. */
 export function cityTable(): CityTable {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
   return require('../../data/cities.generated.json') as CityTable;
 }
 

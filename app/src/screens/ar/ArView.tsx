@@ -1,6 +1,3 @@
-import Eye from 'lucide-react-native/icons/eye';
-import Info from 'lucide-react-native/icons/info';
-import Move from 'lucide-react-native/icons/move';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,9 +6,7 @@ import type { Place } from '../../model/places/place';
 import { useServices } from '../../services/ServicesContext';
 import { useSetting } from '../../state/settings';
 import { useLivePosition } from '../../state/stationPosition';
-import { Button } from '../../ui/Button';
-import { IconButton } from '../../ui/IconButton';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { Measured } from '../../ui/Measured';
 import { NightVeil } from '../../ui/NightVeil';
 import { space } from '../../ui/theme';
@@ -19,6 +14,7 @@ import { Tutorial } from '../../ui/Tutorial';
 import { AlignPanel } from './AlignPanel';
 import { ChartInstead } from './ChartInstead';
 import { CompassRibbon } from './CompassRibbon';
+import { Controls } from './Controls';
 import { GuidancePanel } from './GuidancePanel';
 import { InfoSheet } from './InfoSheet';
 import { SkyOverlay } from './overlay/SkyOverlay';
@@ -46,7 +42,6 @@ export function ArView({
   const { t } = useWording();
   const { AttitudeSensor, CameraPreview, KeepAwake } = useServices().views;
   const [tutorialDone, setTutorialDone] = useSetting('tutorialArDone');
-  const [nightVisionOn, setNightVisionOn] = useSetting('nightVisionOn');
   const [isAligning, setIsAligning] = useState(false);
 
   const scene = useScene(activePlace, sightingId);
@@ -85,29 +80,21 @@ export function ArView({
           )}
         </Column>
 
-        <Column gap="s" style={[styles.controls, styles.seeThrough]}>
-          <View ref={guidanceRef} collapsable={false}>
-            {isAligning ? (
-              <AlignPanel aim={aim} onDone={() => setIsAligning(false)} />
-            ) : (
-              <GuidancePanel aim={aim} scene={scene} isSilent={isInfoOpen || !tutorialDone} />
-            )}
-          </View>
-          {!isAligning && (
-            <Row ref={toolsRef} collapsable={false} spread wrap>
-              <IconButton
-                icon={Eye}
-                label={t('settings.nightVision')}
-                isOn={nightVisionOn}
-                onPress={() => setNightVisionOn(!nightVisionOn)}
-              />
-              {showsSky && (
-                <Button icon={Move} label={t('ar.align')} onPress={() => setIsAligning(true)} />
-              )}
-              <IconButton icon={Info} label={t('ar.info')} onPress={() => onInfoOpen(true)} />
-            </Row>
+        <View style={styles.controls}>
+          {isAligning ? (
+            <AlignPanel aim={aim} onDone={() => setIsAligning(false)} />
+          ) : (
+            <Controls
+              ref={toolsRef}
+              onAlign={showsSky ? () => setIsAligning(true) : undefined}
+              onInfo={() => onInfoOpen(true)}
+            >
+              <Column fill ref={guidanceRef} collapsable={false}>
+                <GuidancePanel aim={aim} scene={scene} isSilent={isInfoOpen || !tutorialDone} />
+              </Column>
+            </Controls>
           )}
-        </Column>
+        </View>
       </Column>
 
       {isInfoOpen && (

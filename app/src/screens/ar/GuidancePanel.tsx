@@ -4,7 +4,7 @@ import { useWording } from '../../i18n/WordingContext';
 import { statusText } from '../../model/words/sighting';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
-import { space, usePalette } from '../../ui/theme';
+import { space, TOUCH_TARGET, usePalette } from '../../ui/theme';
 import type { Aim } from './useAim';
 import { useGuidance } from './useGuidance';
 import type { Scene } from './useScene';
@@ -32,7 +32,13 @@ export function GuidancePanel({ aim, scene, isSilent }: Props): ReactElement {
   return (
     <Card
       accessible
-      style={{ gap: 0, paddingVertical: space.m, backgroundColor: usePalette().glass }}
+      style={{
+        gap: 0,
+        minHeight: TOUCH_TARGET,
+        justifyContent: 'center',
+        padding: space.s,
+        backgroundColor: usePalette().glass,
+      }}
     >
       {guidance ? (
         <Text variant="heading" centered>

@@ -45,7 +45,7 @@ function Dismissible({ children }: { children: ReactElement }): ReactElement | n
     <Touchable
       accessibilityHint={t('common.close')}
       onPress={() => setIsDismissed(true)}
-      style={{ marginTop: space.s, marginHorizontal: space.m }}
+      style={{ marginTop: space.s, marginHorizontal: space.l }}
     >
       {children}
     </Touchable>

@@ -1,29 +1,25 @@
-import {
-  clamp,
-  landmarksAt,
-  RAD_PER_DEG,
-  SECOND_MS,
-  type Coordinates,
-  type Landmark,
-  type SkyDirection,
-} from '@sighting/core';
+import { landmarksAt, SECOND_MS, type Coordinates, type SkyDirection } from '@sighting/core';
 import { memo, useId, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, G, RadialGradient, Stop } from 'react-native-svg';
 
 import { useWording } from '../../i18n/WordingContext';
-import { textWidth, withoutOverlaps, type Box, type Point } from '../../model/screen';
 import { visibleArc, wholeArc } from '../../model/sightings/arc';
 import type { PlacedSighting } from '../../model/sightings/placedSighting';
+import {
+  chartPointOf,
+  dotRadius,
+  HORIZON_RADIUS,
+  NAME_SIZE,
+  placeNames,
+} from '../../model/sightings/skyChart';
 import { COMPASS_POINTS, DEG_PER_COMPASS_POINT } from '../../model/words/directions';
 import { appearText, disappearText, peakText } from '../../model/words/sighting';
 import { SvgLabel } from '../SvgLabel';
 import { usePalette } from '../theme';
 import { PassPath, StationDot } from './PassPath';
 
-const HORIZON_RADIUS = 138;
 const HALF_SIZE = 164;
-const NAME_SIZE = 10;
 
 interface Props {
   place: Coordinates;
@@ -31,15 +27,6 @@ interface Props {
   /** The moment for which the Moon, the planets and the stars are drawn. */
   skyTimeMs: number;
   station?: SkyDirection | null;
-}
-
-/** Laid out like a compass held flat: north at the top, east on the right, overhead in the middle. */
-function pointOf({ azimuthDeg, elevationDeg }: SkyDirection): Point {
-  const radius = HORIZON_RADIUS * (1 - elevationDeg / 90);
-  return {
-    x: radius * Math.sin(azimuthDeg * RAD_PER_DEG),
-    y: -radius * Math.cos(azimuthDeg * RAD_PER_DEG),
-  };
 }
 
 export function SkyChart({ station, ...sky }: Props): ReactElement {
@@ -67,7 +54,7 @@ export function SkyChart({ station, ...sky }: Props): ReactElement {
       >
         <Dial />
         <SkyContents {...sky} />
-        {station && station.elevationDeg > 0 ? <StationDot {...pointOf(station)} /> : null}
+        {station && station.elevationDeg > 0 ? <StationDot {...chartPointOf(station)} /> : null}
       </Svg>
     </View>
   );
@@ -91,7 +78,7 @@ const Dial = memo(function Dial(): ReactElement {
       {COMPASS_POINTS.map((point, index) => (
         <SvgLabel
           key={point}
-          {...pointOf({ azimuthDeg: index * DEG_PER_COMPASS_POINT, elevationDeg: -9 })}
+          {...chartPointOf({ azimuthDeg: index * DEG_PER_COMPASS_POINT, elevationDeg: -9 })}
           fill={index % 2 === 0 ? text : muted}
         >
           {t(`compass.code.${point}`)}
@@ -104,42 +91,26 @@ const Dial = memo(function Dial(): ReactElement {
 const SkyContents = memo(function SkyContents({ place, sighting, skyTimeMs }: Props): ReactElement {
   const { t } = useWording();
   const { text } = usePalette();
-  const visible = sighting ? visibleArc(sighting, 5 * SECOND_MS).map(pointOf) : [];
+  const visible = sighting ? visibleArc(sighting, 5 * SECOND_MS).map(chartPointOf) : [];
   const dots = landmarksAt(place, skyTimeMs).map((landmark) => ({
-    ...pointOf(landmark),
+    ...chartPointOf(landmark),
     name: t(`sky.${landmark.id}`),
     radius: dotRadius(landmark),
   }));
-  const names = dots.map(({ x, y, name, radius }) => {
-    const width = textWidth(name, NAME_SIZE);
-    // A name stands on the side of its dot that is toward the middle, so it stays inside the horizon.
-    return {
-      name,
-      x: x > 0 ? x - radius - 3 - width : x + radius + 3,
-      y: y - 6,
-      width,
-      height: 12,
-    };
-  });
-  const underPass = visible.map(({ x, y }): Box => ({ x: x - 5, y: y - 5, width: 10, height: 10 }));
 
   return (
     <G>
       {dots.map(({ name, x, y, radius }) => (
         <Circle key={name} cx={x} cy={y} r={radius} fill={text} />
       ))}
-      {withoutOverlaps(names, (box) => box, underPass).map(({ name, x, y, width, height }) => (
-        <SvgLabel key={name} x={x + width / 2} y={y + height / 2} dy={3.5} fontSize={NAME_SIZE}>
+      {placeNames(dots, visible).map(({ name, x, y }) => (
+        <SvgLabel key={name} x={x} y={y} fontSize={NAME_SIZE}>
           {name}
         </SvgLabel>
       ))}
       {sighting && (
-        <PassPath whole={wholeArc(sighting, 15 * SECOND_MS).map(pointOf)} visible={visible} />
+        <PassPath whole={wholeArc(sighting, 15 * SECOND_MS).map(chartPointOf)} visible={visible} />
       )}
     </G>
   );
 });
-
-export function dotRadius({ kind, magnitude }: Landmark): number {
-  return kind === 'moon' ? 7 : clamp(2 - magnitude / 2, 1, 4);
-}

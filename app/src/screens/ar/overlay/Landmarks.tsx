@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { useWording } from '../../../i18n/WordingContext';
 import { vectorOf } from '../../../model/ar/pose';
 import { COMPASS_POINTS, DEG_PER_COMPASS_POINT } from '../../../model/words/directions';
-import { dotRadius } from '../../../ui/sighting/SkyChart';
+import { dotRadius } from '../../../model/sightings/skyChart';
 import { usePalette } from '../../../ui/theme';
 import { Dot, Label } from './marks';
 import { Horizon, Pin, type Camera } from './pinned';

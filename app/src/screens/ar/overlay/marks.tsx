@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Palette } from '../../../ui/palettes';
 import { Text } from '../../../ui/Text';
-import { usePalette } from '../../../ui/theme';
+import { radius, space, themedStyles, usePalette } from '../../../ui/theme';
 
 interface DotProps {
   radius: number;
@@ -37,18 +37,24 @@ interface LabelProps {
   variant?: 'caption' | 'strong';
 }
 
-/** Its shadow keeps it legible on whatever the camera sees. */
+/** Its backing keeps it legible over the arc, and over whatever the camera sees. */
 export function Label({ text, color, drop, variant = 'caption' }: LabelProps): ReactElement {
-  const shadow = { textShadowColor: usePalette().background, textShadowRadius: 3 };
   return (
-    <Text
-      variant={variant}
-      color={color}
-      centered
-      maxFontSizeMultiplier={1.5}
-      style={{ position: 'absolute', top: '50%', marginTop: drop, ...shadow }}
-    >
-      {text}
-    </Text>
+    <View style={[useStyles().label, { marginTop: drop }]}>
+      <Text variant={variant} color={color} centered maxFontSizeMultiplier={1.5}>
+        {text}
+      </Text>
+    </View>
   );
 }
+
+const useStyles = themedStyles((palette) => ({
+  label: {
+    position: 'absolute',
+    top: '50%',
+    paddingHorizontal: space.s,
+    paddingVertical: 1,
+    borderRadius: radius.control,
+    backgroundColor: palette.glass,
+  },
+}));
