@@ -1,4 +1,3 @@
-import type { AddressInfo } from 'node:net';
 import { parseArgs } from 'node:util';
 
 import cors from '@fastify/cors';
@@ -21,14 +20,17 @@ async function main(): Promise<void> {
 
   const app = await buildApp(services);
   await app.register(cors, { methods: ['GET', 'POST', 'DELETE'], exposedHeaders: ['etag'] });
+  // The position is answered before any plugin sees the request.
+  app.server.prependListener('request', (_request, response) => {
+    response.setHeader('access-control-allow-origin', '*');
+  });
   app.get('/dev/clock', () => ({ nowMs: services.now(), isReplay: !live }));
   // Or a client's HTTP cache would carry one run's sky into the next, which may be a replay.
   app.addHook('onSend', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
-  await serve(app, services);
+  const { port } = await serve(app, services);
 
-  const { port } = app.server.address() as AddressInfo;
   const sky = live ? 'the real sky' : `a replay from ${new Date(services.now()).toUTCString()}`;
   console.log(`The backend is on port ${port}, with ${sky}.`);
   if (!services.config.contact) console.log('Set CONTACT to your e-mail to get cloud forecasts.');

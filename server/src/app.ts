@@ -1,6 +1,8 @@
+import { createServer } from 'node:http';
+
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import fastify, { type FastifyInstance } from 'fastify';
 import {
   jsonSchemaTransform,
   serializerCompiler,
@@ -11,9 +13,13 @@ import { MINUTE_MS, SECOND_MS } from '@sighting/core';
 
 import { version } from '../package.json';
 import { addCloudRoutes } from './clouds/routes';
+import { keepInMemory } from './database/memoryCopy';
 import { addDiagnosticRoutes } from './diagnostics/routes';
 import { addFeedRoutes } from './feed/routes';
-import { replyToError } from './http/errors';
+import { createErrorHandler } from './http/errors';
+import { addHealthRoute } from './orbit/health';
+import { loadOrbitData, type OrbitData } from './orbit/orbitData';
+import { withPositionShortcut } from './orbit/position';
 import { addOrbitRoutes } from './orbit/routes';
 import { addPushRoutes } from './push/routes';
 import type { Services } from './services';
@@ -21,24 +27,27 @@ import type { Services } from './services';
 /** Twice the longest push token. */
 const BODY_LIMIT_BYTES = 8192;
 
+/** An idle connection outlasts the 60 s after which most load balancers drop theirs. */
+const TIMEOUTS = { requestTimeout: 30 * SECOND_MS, keepAliveTimeout: 72 * SECOND_MS };
+
 /** The rate limit remembers this many clients, and forgets the idlest first. */
 const RATE_LIMITED_CLIENTS = 100_000;
 
 export async function buildApp(services: Services): Promise<FastifyInstance> {
-  const { config } = services;
-  const log: FastifyBaseLogger = services.log;
+  const { config, db, log, now } = services;
+  const orbitData = await keepInMemory<OrbitData>(log, (held) => loadOrbitData(db, held));
+
+  // Fastify gets no logger, because its own lines tell who asked for what.
   const app = fastify({
-    loggerInstance: log,
-    logController: new LogController({ disableRequestLogging: true }),
-    // Requests are not logged, so a logger for each would only cost time.
-    childLoggerFactory: () => log,
     trustProxy: config.trustedProxies,
     bodyLimit: BODY_LIMIT_BYTES,
-    requestTimeout: 30 * SECOND_MS,
+    serverFactory: (handleRequest) =>
+      createServer(TIMEOUTS, withPositionShortcut(handleRequest, orbitData, now)),
   });
+  app.addHook('onClose', orbitData.stop);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
-  app.setErrorHandler(replyToError);
+  app.setErrorHandler(createErrorHandler(log));
   app.removeContentTypeParser('text/plain');
 
   await app.register(swagger, {
@@ -47,7 +56,8 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   });
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
 
-  await addOrbitRoutes(app, services);
+  addOrbitRoutes(app, orbitData, now);
+  addHealthRoute(app, orbitData, now);
   await addFeedRoutes(app, services);
 
   await app.register(async (writes) => {

@@ -1,3 +1,5 @@
+import type { AddressInfo } from 'node:net';
+
 import closeWithGrace from 'close-with-grace';
 import type { FastifyInstance } from 'fastify';
 
@@ -11,10 +13,11 @@ import type { Services } from './services';
 const SHUTDOWN_LIMIT_MS = 25 * SECOND_MS;
 
 /** Answers requests and runs jobs until the process is told to stop, then finishes those in hand. */
-export async function serve(app: FastifyInstance, services: Services): Promise<void> {
+export async function serve(app: FastifyInstance, services: Services): Promise<{ port: number }> {
   const { config, log } = services;
-  const { host, port } = config;
-  await app.listen({ host, port });
+  await app.listen({ host: config.host, port: config.port });
+  const { port } = app.server.address() as AddressInfo;
+  log.info(`Listening on port ${port}`);
 
   if (!config.apns) log.info('APNS_KEY is not set, so iPhones get no news notices');
   if (!config.fcm) log.info('FCM_SERVICE_ACCOUNT is not set, so Android gets no news notices');
@@ -32,4 +35,5 @@ export async function serve(app: FastifyInstance, services: Services): Promise<v
     await Promise.all([app.close(), stopSchedule(), stopWorkers()]);
     await services.close();
   });
+  return { port };
 }

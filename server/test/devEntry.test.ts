@@ -31,7 +31,7 @@ async function setUp(t) {
 }
 
 function spawnOffline(t, settings) {
-  const server = spawnServer('dev/server/main.ts --offline', { ...settings, LOG_LEVEL: 'info' });
+  const server = spawnServer('dev/server/main.ts --offline', settings);
   t.after(() => server.stop());
   const request = async (path, options) => fetch((await server.origin()) + path, options);
   return { ...server, request, json: async (path) => (await request(path)).json() };
@@ -69,6 +69,12 @@ test('an offline replay', async (t) => {
       'access-control-allow-headers': 'if-none-match',
       'access-control-expose-headers': 'etag',
     });
+  });
+
+  await t.test('lets a browser read the position', async () => {
+    const { headers } = await server.request('/v1/satellites/25544');
+
+    expect(headers.get('access-control-allow-origin')).toBe('*');
   });
 
   await t.test('starts again after it was killed', async (t) => {

@@ -56,13 +56,29 @@ test('the position is the one that wheretheiss.at gave for the same elements', a
   });
 });
 
+test('the shortcut gives the same position as the route', async (t) => {
+  const server = await startServer(t);
+  await server.runJobs();
+
+  const reply = await fetch((await server.listen()) + POSITION);
+
+  expect(await reply.json()).toEqual((await server.get(POSITION)).json());
+});
+
+test('the shortcut leaves it to the route to say that there is no position', async (t) => {
+  const server = await startServer(t);
+
+  expect((await fetch((await server.listen()) + POSITION)).status).toBe(503);
+});
+
 test('the position moves on with each second', async (t) => {
   const server = await startServer(t);
   await server.runJobs();
-  const before = (await server.get(POSITION)).json();
+  const url = (await server.listen()) + POSITION;
+  const before = await (await fetch(url)).json();
 
   server.clock.nowMs += SECOND_MS;
-  const after = (await server.get(POSITION)).json();
+  const after = await (await fetch(url)).json();
 
   expect(after.timestamp).toBe(before.timestamp + 1);
   expect(after.longitude).not.toBe(before.longitude);

@@ -36,7 +36,7 @@ export function spawnServer(command, settings, trustedCertificate = '') {
     exitCode,
     output: () => output,
     async origin() {
-      const port = await waitFor(() => output.match(/listening at http:\S+:(\d+)/)?.[1]);
+      const port = await waitFor(() => output.match(/on port (\d+)/)?.[1]);
       return `http://127.0.0.1:${port}`;
     },
     stop(signal = 'SIGTERM') {

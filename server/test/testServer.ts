@@ -44,10 +44,8 @@ export async function startServer(t, extraSettings = {}) {
     await surroundings.close();
   });
 
-  async function inject(request) {
-    app ??= buildApp(services);
-    return (await app).inject(request);
-  }
+  const openApp = () => (app ??= buildApp(services));
+  const inject = async (request) => (await openApp()).inject(request);
 
   /** Moves the clock, runs the jobs then due, and restarts the app so that it sees their work. */
   async function runJobs({ afterMs = 0 } = {}) {
@@ -68,6 +66,7 @@ export async function startServer(t, extraSettings = {}) {
     db,
     clock,
     runJobs,
+    listen: async () => (await openApp()).listen({ host: '127.0.0.1', port: 0 }),
     inject,
     get: (url, headers) => inject({ url, headers }),
     post: (url, body) => inject({ method: 'POST', url, body }),

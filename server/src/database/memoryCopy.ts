@@ -1,4 +1,4 @@
-import type { FastifyInstance } from 'fastify';
+import type { Logger } from 'pino';
 
 import { SECOND_MS } from '@sighting/core';
 
@@ -10,11 +10,12 @@ export interface MemoryCopy<T> {
   readonly value: T;
   /** False while the database is failing, and the value is the last that it gave. */
   readonly isCurrent: boolean;
+  stop: () => Promise<void>;
 }
 
-/** Holds what `load` reads while the app is open, following whichever replica writes it. */
+/** Holds what `load` reads, following whichever replica writes it. */
 export async function keepInMemory<T>(
-  app: FastifyInstance,
+  log: Logger,
   load: (held?: T) => Promise<T>,
 ): Promise<MemoryCopy<T>> {
   const copy = { value: await load(), isCurrent: true };
@@ -24,10 +25,9 @@ export async function keepInMemory<T>(
       copy.value = await load(copy.value);
       copy.isCurrent = true;
     } catch (err) {
-      if (copy.isCurrent) app.log.error({ err }, 'The database failed; serving from memory');
+      if (copy.isCurrent) log.error({ err }, 'The database failed; serving from memory');
       copy.isCurrent = false;
     }
   });
-  app.addHook('onClose', stop);
-  return copy;
+  return Object.assign(copy, { stop });
 }

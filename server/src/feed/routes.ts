@@ -25,9 +25,10 @@ const articleRoute = {
 
 export async function addFeedRoutes(
   app: FastifyInstance,
-  services: Pick<Services, 'config' | 'db'>,
+  services: Pick<Services, 'config' | 'db' | 'log'>,
 ): Promise<void> {
-  const feed = await keepInMemory(app, async () => prepareJson(await loadFeed(services)));
+  const feed = await keepInMemory(services.log, () => loadFeed(services).then(prepareJson));
+  app.addHook('onClose', feed.stop);
 
   app.get('/v1/feed', { schema: feedRoute }, (_request, reply) =>
     sendPreparedJson(reply.header('cache-control', FEED_CACHING), feed.value),

@@ -1,6 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { Logger } from 'pino';
 import { z } from 'zod';
 
 export const errorSchema = z.object({
@@ -25,14 +26,14 @@ export function sendError(reply: FastifyReply, statusCode: number, message: stri
 }
 
 /** A client's fault is explained to the client. The server's is explained only to the log. */
-export function replyToError(
-  error: FastifyError,
-  request: FastifyRequest,
-  reply: FastifyReply,
-): FastifyReply {
-  const { statusCode = 500 } = error;
-  if (statusCode < 500) return sendError(reply, statusCode, error.message);
+export function createErrorHandler(
+  log: Logger,
+): (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => FastifyReply {
+  return (error, request, reply) => {
+    const { statusCode = 500 } = error;
+    if (statusCode < 500) return sendError(reply, statusCode, error.message);
 
-  request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
-  return sendError(reply, 500, 'The server could not handle the request. Try again later.');
+    log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+    return sendError(reply, 500, 'The server could not handle the request. Try again later.');
+  };
 }
