@@ -38,8 +38,8 @@ export function usePropagatedPosition(): StationPosition | null {
 /** Asks the backend every 5 s while the screen is in view, and propagates whenever that fails. */
 export function useLivePosition(): SourcedPosition {
   const { positionSource, clock } = useServices();
+  const { moment } = useAppData();
   const propagated = usePropagatedPosition();
-  const nowMs = useNowMs(TICK_MS);
   const { data: live, isError } = useQuery({
     queryKey: ['position'],
     queryFn: async () => ({
@@ -50,10 +50,12 @@ export function useLivePosition(): SourcedPosition {
     refetchInterval: ({ state }) => (state.status === 'error' ? BACK_OFF_MS : TICK_MS),
   });
 
-  const ageMs = live ? nowMs - live.receivedAtMs : Infinity;
-  if (!live || ageMs >= STALE_AFTER_MS) return { position: propagated, source: 'propagated' };
+  const receivedAtMs = live?.receivedAtMs ?? -Infinity;
+  const isOverdue = useStore(moment, ({ nowMs }) => nowMs - receivedAtMs > 2 * TICK_MS);
+  const isStale = useStore(moment, ({ nowMs }) => nowMs - receivedAtMs > STALE_AFTER_MS);
+  if (!live || isStale) return { position: propagated, source: 'propagated' };
 
-  const hasStalled = isError || ageMs > 2 * TICK_MS;
+  const hasStalled = isError || isOverdue;
   return { position: hasStalled && propagated ? propagated : live.position, source: 'live' };
 }
 

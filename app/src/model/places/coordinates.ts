@@ -50,7 +50,7 @@ export function parseCoordinate(
 /** Splits "45.5, -73.6" into its halves. Null unless there is exactly one way to read it as a pair. */
 export function splitPair(text: string, letters: HemisphereLetters): Record<Axis, string> | null {
   const reads = (half: string, axis: Axis): boolean => !parseCoordinate(half, axis, letters).fault;
-  if (text.length > MAX_TEXT_LENGTH || reads(text, 'lat')) return null;
+  if (text.length > MAX_TEXT_LENGTH || reads(text, 'lat') || reads(text, 'lon')) return null;
 
   const bare = text.replace(/[()[\]]/g, '').trim();
   const pairs = [...bare.matchAll(/[\s,;/，、]+/g)]
@@ -68,6 +68,7 @@ function tidy(text: string): string {
     .normalize('NFKC')
     .replace(/[−–—‐]/g, '-')
     .replace(/,/g, '.')
+    .replace(/[緯経纬经]/g, '') // 北緯, "north latitude", says no more than 北.
     .replace(/[\s\u200b-\u200f]+/g, ' ')
     .trim()
     .toLowerCase();

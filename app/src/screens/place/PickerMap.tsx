@@ -57,7 +57,12 @@ export function PickerMap({ size, pin, onTapCity, onTapPoint }: Props): ReactEle
     onTapPoint(center);
     if (!showsCities) setViewport({ center, zoom: 2 * CITIES_FROM_ZOOM });
   }
-  const tap = Gesture.Tap().withTestId('map-tap').runOnJS(true).onStart(tapAt);
+  const tap = Gesture.Tap()
+    .withTestId('map-tap')
+    .runOnJS(true)
+    .onEnd((point, succeeded) => {
+      if (succeeded) tapAt(point);
+    });
 
   return (
     <>
