@@ -31,7 +31,7 @@ export function createServices(
   const fetchText = createFetchText(config.contact);
   const pushSenders = [
     config.apns && createApnsSender(config.apns),
-    config.fcm && createFcmSender(config.fcm, fetchText),
+    config.fcm && createFcmSender(config.fcm),
   ].filter((sender) => sender !== null);
 
   async function close(): Promise<void> {

@@ -1,5 +1,7 @@
 import { text } from 'node:stream/consumers';
 
+import { fetch, type Headers } from 'undici';
+
 import { SECOND_MS } from '@sighting/core';
 
 import { version } from '../../package.json';
@@ -7,7 +9,8 @@ import { version } from '../../package.json';
 /** CelesTrak has taken 21 s over a good reply. */
 const DEFAULT_TIMEOUT_MS = 30 * SECOND_MS;
 
-interface UpstreamRequest extends Pick<RequestInit, 'method' | 'body' | 'redirect'> {
+interface UpstreamRequest {
+  redirect?: 'follow' | 'manual';
   headers?: Record<string, string>;
   /** Counted after decompression. */
   maxBytes: number;
@@ -15,7 +18,7 @@ interface UpstreamRequest extends Pick<RequestInit, 'method' | 'body' | 'redirec
   timeoutMs?: number;
 }
 
-export interface UpstreamReply {
+interface UpstreamReply {
   status: number;
   headers: Headers;
   text: string;
@@ -28,9 +31,9 @@ export function createFetchText(contact: string | null): FetchText {
   const product = `SpaceStationSighting/${version}`;
   const userAgent = contact ? `${product} (${contact})` : product;
 
-  return async (url, { headers, maxBytes, timeoutMs = DEFAULT_TIMEOUT_MS, ...request }) => {
+  return async (url, { headers, redirect, maxBytes, timeoutMs = DEFAULT_TIMEOUT_MS }) => {
     const response = await fetch(url, {
-      ...request,
+      redirect,
       headers: { 'user-agent': userAgent, ...headers },
       signal: AbortSignal.timeout(timeoutMs),
     });

@@ -8,7 +8,7 @@ const satnogsSchema = jsonText.pipe(z.array(z.object({ tle1: z.string(), tle2: z
 
 /** Reads a name line and the two lines after it. CelesTrak's errors also come with status 200. */
 export function parseCelestrakReply(text: string): Elements {
-  const lines = text.split('\n').map((line) => line.trim());
+  const lines = text.split(/[\r\n]+/).map((line) => line.trim());
   return checked({
     line1: lines.find((line) => line.startsWith('1 ')),
     line2: lines.find((line) => line.startsWith('2 ')),

@@ -37,7 +37,7 @@ interface Row {
 /** Reads NASA's Orbit Ephemeris Message (CCSDS OEM 2.0, as text). Throws on a damaged one. */
 export function parseOem(text: string): Trajectory {
   const lines = text
-    .split('\n')
+    .split(/[\r\n]+/)
     .map((line) => line.trim())
     .filter((line) => !NO_DATA.test(line));
   if (!lines[0]?.startsWith('CCSDS_OEM_VERS')) throw damaged('it has no CCSDS_OEM_VERS line');

@@ -4,7 +4,6 @@ import { test } from 'node:test';
 import { expect } from 'expect';
 
 import { fcmError, pemOf, startFcm } from '../../test/pushServices';
-import { createFetchText } from '../http/fetchText';
 import { createFcmSender } from './fcm';
 
 const NOTICE = { title: 'Title', body: 'Summary', payload: { type: 'post', postId: 'abc' } };
@@ -13,7 +12,7 @@ async function send(t, answer, accountChanges) {
   const fcm = Object.assign(await startFcm(), { answer });
   t.after(fcm.close);
   const account = { ...JSON.parse(fcm.settings.FCM_SERVICE_ACCOUNT), ...accountChanges };
-  const sender = createFcmSender({ url: fcm.settings.FCM_URL, account }, createFetchText(null));
+  const sender = createFcmSender({ url: fcm.settings.FCM_URL, account });
 
   const sendTo = await sender.prepare(NOTICE);
   return { fcm, outcome: await sendTo('id:rest') };

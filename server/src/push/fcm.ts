@@ -1,9 +1,9 @@
 import { JWT } from 'google-auth-library';
+import { Pool } from 'undici';
 import { z } from 'zod';
 
 import { MINUTE_MS, NEWS_CHANNEL_ID, SECOND_MS } from '@sighting/core';
 
-import type { FetchText, UpstreamReply } from '../http/fetchText';
 import { jsonText } from '../json';
 import { reasonOf } from '../log';
 import type { FcmSettings } from './credentials';
@@ -21,8 +21,13 @@ const errorReplySchema = jsonText.pipe(
   z.object({ error: z.object({ details: z.array(errorDetailSchema) }) }),
 );
 
-export function createFcmSender({ url, account }: FcmSettings, fetchText: FetchText): PushSender {
-  const sendUrl = new URL(`/v1/projects/${account.project_id}/messages:send`, url);
+export function createFcmSender({ url, account }: FcmSettings): PushSender {
+  // FCM takes one request a phone, and `fetch` spends several times the work and memory on each.
+  const connections = new Pool(new URL(url).origin, {
+    headersTimeout: SEND_TIMEOUT_MS,
+    bodyTimeout: SEND_TIMEOUT_MS,
+    maxResponseSize: MAX_REPLY_BYTES,
+  });
   const credentials = new JWT({
     email: account.client_email,
     key: account.private_key,
@@ -34,22 +39,28 @@ export function createFcmSender({ url, account }: FcmSettings, fetchText: FetchT
     },
   });
 
+  async function send(message: object, authorization: string): Promise<Outcome> {
+    try {
+      const { statusCode, headers, body } = await connections.request({
+        method: 'POST',
+        path: `/v1/projects/${account.project_id}/messages:send`,
+        headers: { authorization, 'content-type': 'application/json' },
+        body: JSON.stringify({ message }),
+      });
+      return outcomeOf(statusCode, await body.text(), Number(headers['retry-after']));
+    } catch (error) {
+      return { type: 'retry', reason: reasonOf(error), afterMs: SHORTEST_WAIT_MS };
+    }
+  }
+
   return {
     platform: 'android',
     async prepare(notice) {
       const { token: accessToken } = await credentials.getAccessToken();
       const message = messageOf(notice);
-      return (token) =>
-        fetchText(sendUrl, {
-          method: 'POST',
-          headers: { authorization: `Bearer ${accessToken}`, 'content-type': 'application/json' },
-          body: JSON.stringify({ message: { token, ...message } }),
-          redirect: 'error',
-          maxBytes: MAX_REPLY_BYTES,
-          timeoutMs: SEND_TIMEOUT_MS,
-        }).then(outcomeOfReply, outcomeOfNoReply);
+      return (token) => send({ token, ...message }, `Bearer ${accessToken}`);
     },
-    close: () => Promise.resolve(),
+    close: () => connections.close(),
   };
 }
 
@@ -68,7 +79,7 @@ function messageOf({ title, body, payload }: Notice): object {
 }
 
 /** Follows firebase.google.com/docs/cloud-messaging/error-codes. */
-function outcomeOfReply({ status, headers, text }: UpstreamReply): Outcome {
+function outcomeOf(status: number, text: string, retryAfterS: number): Outcome {
   if (status === 200) return { type: 'sent' };
 
   const details = errorReplySchema.safeParse(text).data?.error.details ?? [];
@@ -81,12 +92,8 @@ function outcomeOfReply({ status, headers, text }: UpstreamReply): Outcome {
   if (reason === 'INVALID_ARGUMENT' && !blamesPayload) return { type: 'rejected', reason };
   if (status === 429 || status >= 500) {
     const usualMs = status === 429 ? MINUTE_MS : SHORTEST_WAIT_MS;
-    const askedMs = Number(headers.get('retry-after')) * SECOND_MS || usualMs;
+    const askedMs = retryAfterS * SECOND_MS || usualMs;
     return { type: 'retry', reason, afterMs: Math.max(askedMs, SHORTEST_WAIT_MS) };
   }
   return { type: 'ourFault', reason };
-}
-
-function outcomeOfNoReply(error: unknown): Outcome {
-  return { type: 'retry', reason: reasonOf(error), afterMs: SHORTEST_WAIT_MS };
 }
