@@ -42,13 +42,17 @@ export function planAlerts(inputs: PlanInputs): PlannedAlert[] {
   ];
   const byThreshold = wanted.filter(({ id }) => !choices.has(id));
 
-  const inOrderOfClaim = [
-    ...byHand.map((sighting) => sightingAlert(sighting, inputs)),
-    ...byThreshold.map((sighting) => hushedInQuietHours(sightingAlert(sighting, inputs), inputs)),
-  ].filter(({ fireAtMs }) => fireAtMs > nowMs);
+  const inOrderOfClaim = [...byHand, ...byThreshold].filter(
+    (sighting) => alertTimeMs(sighting, settings) > nowMs,
+  );
 
-  const plan = inOrderOfClaim.slice(0, MAX_PENDING - 1);
-  const leftOutMs = inOrderOfClaim.slice(plan.length).map(({ fireAtMs }) => fireAtMs);
+  const plan = inOrderOfClaim.slice(0, MAX_PENDING - 1).map((sighting) => {
+    const alert = sightingAlert(sighting, inputs);
+    return byHand.includes(sighting) ? alert : hushedInQuietHours(alert, inputs);
+  });
+  const leftOutMs = inOrderOfClaim
+    .slice(plan.length)
+    .map((sighting) => alertTimeMs(sighting, settings));
   const endsAtMs = Math.min(inputs.runsOutAtMs ?? Infinity, ...leftOutMs);
   if (endsAtMs < Infinity) plan.push(hushedInQuietHours(refreshNotice(endsAtMs, inputs), inputs));
 

@@ -26,7 +26,7 @@ export function dotRadius({ kind, magnitude }: Landmark): number {
   return kind === 'moon' ? 7 : clamp(2 - magnitude / 2, 1, 4);
 }
 
-/** The middle of each name, beside its dot. A name with no room on either side is left out. */
+/** The middle of each name, beside its dot. A name with no room anywhere near it is left out. */
 export function placeNames(dots: NamedDot[], pass: Point[]): (Point & { name: string })[] {
   const taken = [
     ...pass.map((point) => boxAround(point, 2 * PASS_CLEARANCE, 2 * PASS_CLEARANCE)),
@@ -39,11 +39,11 @@ export function placeNames(dots: NamedDot[], pass: Point[]): (Point & { name: st
     const middle = [
       { x: x + inward, y },
       { x: x - inward, y },
-    ].find(
-      (side) =>
-        Math.hypot(side.x, side.y) < HORIZON_RADIUS &&
-        isClearOf(boxAround(side, width, NAME_SIZE), taken),
-    );
+      { x: x + inward, y: y + NAME_SIZE },
+      { x: x + inward, y: y - NAME_SIZE },
+    ]
+      .filter((spot) => Math.hypot(Math.abs(spot.x) + width / 2, spot.y) < HORIZON_RADIUS)
+      .find((spot) => isClearOf(boxAround(spot, width, NAME_SIZE), taken));
     if (!middle) return [];
     taken.push(boxAround(middle, width, NAME_SIZE));
     return { name, ...middle };

@@ -9,6 +9,9 @@ import type { Aim } from './useAim';
 import { useGuidance } from './useGuidance';
 import type { Scene } from './useScene';
 
+/** Any larger, and the panel would cover the middle of the view, where the station is. */
+const MAX_TEXT_GROWTH = 1.4;
+
 interface Props {
   aim: Aim;
   scene: Scene;
@@ -41,11 +44,16 @@ export function GuidancePanel({ aim, scene, isSilent }: Props): ReactElement {
       }}
     >
       {guidance ? (
-        <Text variant="heading" centered>
+        <Text variant="heading" centered maxFontSizeMultiplier={MAX_TEXT_GROWTH}>
           {guidance}
         </Text>
       ) : null}
-      <Text variant="small" color={sighting ? 'station' : 'muted'} centered>
+      <Text
+        variant="small"
+        color={sighting ? 'station' : 'muted'}
+        centered
+        maxFontSizeMultiplier={MAX_TEXT_GROWTH}
+      >
         {status()}
       </Text>
     </Card>

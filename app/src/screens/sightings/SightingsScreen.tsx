@@ -1,7 +1,7 @@
 import { matchesFilter, MINUTE_MS, NO_FILTER } from '@sighting/core';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 
 import { useWording } from '../../i18n/WordingContext';
@@ -28,7 +28,8 @@ export function SightingsScreen({ navigation }: TabProps<'Sightings'>): ReactEle
   const { t } = useWording();
   const forecast = useForecast();
   const orbit = useOrbitRefresh();
-  const sightings = useUpcomingSightings();
+  // The place is switched on another screen, which should not wait for these rows.
+  const sightings = useDeferredValue(useUpcomingSightings());
   const cloudCoverOf = useCloudCover(forecast?.place);
   const [filter, setFilter] = useState(NO_FILTER);
   const shown = useMemo(

@@ -29,7 +29,7 @@ export function StationMarker({ camera, direction, isVisible }: Props): ReactEle
           <Dot radius={26} color="station" opacity={0.2} />
           <Dot radius={26} color="station" isHollow />
           <Dot radius={6} color="text" />
-          <Label text={t('ar.station')} color="text" variant="strong" drop={30} />
+          <Label text={t('ar.station')} color="text" variant="strong" drop={-56} />
         </>
       ) : (
         <>
