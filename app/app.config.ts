@@ -88,6 +88,8 @@ const config: ExpoConfig = {
   plugins: [
     '@rnmapbox/maps',
     'expo-background-task',
+    // Built with Xcode 27, an app without the scene life cycle is stopped at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-calendar',
       { writeOnlyAccess: true, writeOnlyCalendarPermission: false, remindersPermission: false },

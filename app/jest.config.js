@@ -1,7 +1,7 @@
 /** Packages that are published untranspiled, or only as ES modules. */
 const TRANSPILED = [
   '(@react-native|react-native|@react-navigation|standard-navigation|@?expo|@rnmapbox)',
-  '(satellite.js|ky/|d3-|internmap|lucide-react-native|p-limit|yocto-queue|react-error-boundary)',
+  '(satellite.js|ky/|d3-|internmap|lucide-react-native|p-limit|p-timeout|yocto-queue|react-error-boundary)',
 ];
 
 const NATIVE_PROJECT_TEST = '**/nativeProject.test.ts';

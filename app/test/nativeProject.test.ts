@@ -64,6 +64,10 @@ test('permission texts are translated', () => {
   );
 });
 
+test('iOS adopts the scene life cycle', () => {
+  expect(read('ios/SpaceStationSighting/Info.plist')).toContain('UIApplicationSceneManifest');
+});
+
 test('alerts may be time-sensitive', () => {
   expect(read('ios/SpaceStationSighting/SpaceStationSighting.entitlements')).toContain(
     'usernotifications.time-sensitive',

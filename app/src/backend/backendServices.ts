@@ -7,7 +7,7 @@ import {
 
 import type { PushToken } from '../services/backend';
 import type { Services } from '../services/services';
-import { backendClient } from './client';
+import { backendClient, readJson } from './client';
 import { backendOrbitSource } from './orbitSource';
 import { backendPushRegistrar } from './pushRegistrar';
 
@@ -26,18 +26,16 @@ export function backendServices(backendUrl: string, pushToken: PushToken): Backe
     pushRegistrar: backendPushRegistrar(client, pushToken),
     positionSource: {
       fetchPosition: async () =>
-        positionRecordSchema.parse(
-          await client.get('v1/satellites/25544', POSITION_OPTIONS).json(),
-        ),
+        readJson(await client.get('v1/satellites/25544', POSITION_OPTIONS), positionRecordSchema),
     },
     contentFeed: {
-      fetchFeed: async () => feedSchema.parse(await client.get('v1/feed').json()),
+      fetchFeed: async () => readJson(await client.get('v1/feed'), feedSchema),
       fetchArticle: async (postId) =>
-        articleSchema.parse(await client.get(`v1/posts/${postId}`).json()),
+        readJson(await client.get(`v1/posts/${postId}`), articleSchema),
     },
     cloudSource: {
       fetchForecast: async (cell) =>
-        cloudForecastSchema.parse(await client.post('v1/clouds', { json: cell }).json()),
+        readJson(await client.post('v1/clouds', { json: cell }), cloudForecastSchema),
     },
     diagnostics: {
       async send(diagnostic) {

@@ -1,9 +1,9 @@
 import { MINUTE_MS, type Coordinates } from '@sighting/core';
 import * as Location from 'expo-location';
+import pTimeout from 'p-timeout';
 
 import type { DeviceLocation } from '../services/sensors';
 import { permissionFrom } from './permission';
-import { withinMs } from './withinMs';
 
 const FIX_TIMEOUT_MS = 12_000;
 const RECENT_FIX_MS = 10 * MINUTE_MS;
@@ -18,7 +18,7 @@ export const location: DeviceLocation = {
   async currentFix() {
     if ((await permission.status()) !== 'granted') return null;
     // It also rejects when location is switched off for the whole phone.
-    return withinMs(FIX_TIMEOUT_MS, findFix()).catch(() => null);
+    return pTimeout(findFix(), { milliseconds: FIX_TIMEOUT_MS }).catch(() => null);
   },
 };
 

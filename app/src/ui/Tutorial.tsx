@@ -55,7 +55,11 @@ export function Tutorial({
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onDone}>
       <Spotlight spot={spot} />
-      <View aria-modal onAccessibilityEscape={onDone} style={[styles.stage, placement]}>
+      <View
+        accessibilityViewIsModal
+        onAccessibilityEscape={onDone}
+        style={[styles.stage, placement]}
+      >
         <Column gap="m" style={styles.card}>
           <ScrollView>
             <Column gap="xs" accessible>

@@ -59,9 +59,10 @@ export function ArView({
       <AttitudeSensor attitude={aim.attitude} />
       <KeepAwake />
 
-      <Column fill aria-hidden={isInfoOpen}>
+      {/* These two views are never flattened: iOS stops the camera for good if its native parent changes. */}
+      <Column fill collapsable={false} aria-hidden={isInfoOpen}>
         {showsSky && camera === 'granted' && (
-          <View style={StyleSheet.absoluteFill}>
+          <View collapsable={false} style={StyleSheet.absoluteFill}>
             <CameraPreview />
             <NightVeil />
           </View>

@@ -31,7 +31,11 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
   }, []);
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.scrim]} onAccessibilityEscape={onClose}>
+    <View
+      style={[StyleSheet.absoluteFill, styles.scrim]}
+      collapsable={false}
+      onAccessibilityEscape={onClose}
+    >
       <Pressable aria-hidden onPress={onClose} style={styles.backdrop} />
       <Animated.View entering={SlideInDown} style={styles.sheet}>
         <Row spread style={styles.header}>

@@ -73,15 +73,15 @@ function Stream({ url, onRetry }: { url: string; onRetry: () => unknown }): Reac
           <StreamPlayer url={url} onStatus={setStatus} />
         </View>
       </View>
-      <Text variant="strong" aria-live="polite">
-        {t(`stream.${status}`)}
-      </Text>
+      <Text variant="strong">{t(`stream.${status}`)}</Text>
     </>
   );
 }
 
 function Unavailable({ onRetry }: { onRetry: () => unknown }): ReactElement {
   const { t } = useWording();
+  const { feedback } = useServices();
+  useEffect(() => feedback.announce(t('stream.unavailable')), [feedback, t]);
   return (
     <EmptyState
       icon={VideoOff}

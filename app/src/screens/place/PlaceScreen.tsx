@@ -56,7 +56,9 @@ export function PlaceScreen({ navigation, route }: ScreenProps<'Place'>): ReactE
       ))
     )
       return;
-    setOutcome((await deletePlace(data, services, id)) ? 'done' : 'cannotDelete');
+    const wasDeleted = await deletePlace(data, services, id);
+    if (!wasDeleted) services.feedback.announce(t('place.cannotDeleteLast'));
+    setOutcome(wasDeleted ? 'done' : 'cannotDelete');
   }
 
   return (
