@@ -89,6 +89,19 @@ test('a pending alert that is about to fire is left alone', async () => {
   expect(scheduler.cancelScheduledNotificationAsync).not.toHaveBeenCalled();
 });
 
+test('an alert that Android is late with is left to arrive', async () => {
+  const late = {
+    identifier: 'cabin@0',
+    content: {},
+    trigger: { type: 'date', value: NOW_MS - 60_000 },
+  };
+  scheduler.getAllScheduledNotificationsAsync.mockResolvedValue([late]);
+
+  await phoneAlerts().replaceAll([anAlert()]);
+
+  expect(scheduler.cancelScheduledNotificationAsync).not.toHaveBeenCalled();
+});
+
 test('a new alert that is due at once gets time to be set', async () => {
   await phoneAlerts().replaceAll([anAlert({ fireAtMs: NOW_MS + 500 })]);
 

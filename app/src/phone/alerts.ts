@@ -1,4 +1,4 @@
-import { NEWS_CHANNEL_ID } from '@sighting/core';
+import { HOUR_MS, NEWS_CHANNEL_ID } from '@sighting/core';
 import * as Notifications from 'expo-notifications';
 import { canScheduleExactAlarms, openSettings } from 'react-native-permissions';
 
@@ -74,8 +74,18 @@ async function replaceAll(plan: PlannedAlert[]): Promise<void> {
   const toSet = plan.filter((alert) => !isAboutToFire(alert));
   await Promise.all(toSet.map((alert) => schedule(alert, Math.max(alert.fireAtMs, earliestMs))));
 
-  const toCancel = pendingIds.filter((pendingId) => !plan.some(({ id }) => id === pendingId));
-  await Promise.all(toCancel.map((id) => Notifications.cancelScheduledNotificationAsync(id)));
+  const toCancel = pending
+    .filter(({ identifier }) => !plan.some(({ id }) => id === identifier))
+    .filter((request) => plan.length === 0 || !isRunningLate(request));
+  await Promise.all(
+    toCancel.map(({ identifier }) => Notifications.cancelScheduledNotificationAsync(identifier)),
+  );
+}
+
+/** Without exact timing, Android can hold a due alert for up to an hour. It lists a date trigger's time as `value`. */
+function isRunningLate({ trigger }: Notifications.NotificationRequest): boolean {
+  const lateMs = trigger && 'value' in trigger ? Date.now() - Number(trigger.value) : -1;
+  return 0 <= lateMs && lateMs < HOUR_MS;
 }
 
 function schedule(

@@ -18,6 +18,7 @@ export interface AppData extends SavedStores, LiveStores {
 }
 
 const opened = new WeakMap<Services, Promise<AppData>>();
+const shutUntil = new WeakMap<Services, Promise<unknown>>();
 
 /** The screens and the background task get the same data when they run side by side. */
 export function openAppData(services: Services): Promise<AppData> {
@@ -28,7 +29,9 @@ export function openAppData(services: Services): Promise<AppData> {
   return opening;
 }
 
-export function closeAppData(services: Services): void {
+/** While `tidyingUp` lasts, nobody can open the data anew. */
+export function closeAppData(services: Services, tidyingUp?: Promise<unknown>): void {
+  if (tidyingUp) shutUntil.set(services, tidyingUp);
   opened.delete(services);
 }
 
@@ -46,6 +49,7 @@ async function load(services: Services, isOpen: () => boolean): Promise<AppData>
     }
   }
 
+  await shutUntil.get(services);
   const saved = await openSavedStores({ ...storage, setItem }, bundledElements);
   return {
     ...saved,

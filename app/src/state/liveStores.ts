@@ -29,6 +29,7 @@ export interface LiveStores {
   moment: StoreApi<{ nowMs: number; isForeground: boolean }>;
   locale: StoreApi<{ region: Region; wording: Wording }>;
   orbit: StoreApi<{ ephemeris: Ephemeris; refreshFailed: boolean }>;
+  location: StoreApi<{ lastFixFailed: boolean }>;
   forecast: StoreApi<Forecast | null>;
   alertStatus: StoreApi<AlertStatus>;
 }
@@ -47,6 +48,7 @@ export function createLiveStores(
     moment: storeOf({ nowMs: clock.nowMs(), isForeground: lifecycle.isForeground() }),
     locale: storeOf({ region, wording: wordingFor(region) }),
     orbit: storeOf({ ephemeris, refreshFailed: false }),
+    location: storeOf({ lastFixFailed: false }),
     forecast: storeOf(null),
     alertStatus: storeOf({
       permission: 'unread',

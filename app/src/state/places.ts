@@ -5,10 +5,7 @@ import type { AppData } from './appData';
 /** A saved place as every computation gets it. This is where rounded precision is applied. */
 export function placeForUse({ settings, locale }: AppData, saved: Place): Place {
   const place = atPrecision(saved, settings.getState().precision);
-  if (!place.isDevice) return place;
-
-  const { t, phoneTimeZone } = locale.getState().wording;
-  return { ...place, name: place.name || t('locations.current'), timeZone: phoneTimeZone };
+  return { ...place, name: place.name || locale.getState().wording.t('locations.current') };
 }
 
 /** Adds a place and makes it the active one. */

@@ -30,3 +30,14 @@ test('with rounded precision the exact fix is not kept', async () => {
 
   expect(storedPlaces(phone)).toMatchObject([{ lat: 45.5, lon: -73.5 }]);
 });
+
+test('after a journey with no new fix, the last place keeps its own clock and says that it is old', async () => {
+  const phone = await startWithLocation();
+
+  phone.fix = null;
+  phone.region.timeZone = 'Asia/Tokyo';
+  await returnToApp(phone);
+
+  expect(screen.getByText('18:45')).toBeOnTheScreen();
+  expect(screen.getByText(/the last one known/)).toBeOnTheScreen();
+});

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@sighting/core';
 
-import { nearestCity } from '../model/places/nearbyCities';
+import { nameOf } from '../model/places/nearbyCities';
 import { atPrecision, DEVICE_PLACE_ID, distanceKm, type Place } from '../model/places/place';
 import { findPlace } from '../model/places/placeList';
 import type { Precision } from '../model/settings';
@@ -19,12 +19,15 @@ export async function renewDevicePlace(
   { location, clock }: LocationServices,
 ): Promise<boolean> {
   const exactFix = await location.currentFix();
+  data.location.setState({ lastFixFailed: !exactFix });
   if (!exactFix) return false;
 
   const fix = atPrecision(exactFix, data.settings.getState().precision);
   const held = devicePlaceOf(data);
-  if (!held || distanceKm(held, fix) > NEGLIGIBLE_MOVE_KM)
-    savePlace(data, devicePlaceAt(data, fix, clock.nowMs()));
+  const isUnchanged =
+    held?.timeZone === data.locale.getState().region.timeZone &&
+    distanceKm(held, fix) < NEGLIGIBLE_MOVE_KM;
+  if (!isUnchanged) savePlace(data, devicePlaceAt(data, fix, clock.nowMs()));
   return true;
 }
 
@@ -33,9 +36,12 @@ export async function switchToDevicePlace(
   data: AppData,
   services: LocationServices,
 ): Promise<'done' | 'denied' | 'noFix'> {
+  const { activeId } = data.places.getState();
   if ((await services.location.permission.request()) !== 'granted') return 'denied';
   if (!(await renewDevicePlace(data, services))) return 'noFix';
-  data.places.setState({ activeId: DEVICE_PLACE_ID });
+  // A place chosen while the fix was awaited stays.
+  if (data.places.getState().activeId === activeId)
+    data.places.setState({ activeId: DEVICE_PLACE_ID });
   return 'done';
 }
 
@@ -60,7 +66,8 @@ export function setPrecision(
   data.settings.setState({ precision });
   const held = devicePlaceOf(data);
   if (!held) return;
-  savePlace(data, devicePlaceAt(data, atPrecision(held, precision), services.clock.nowMs()));
+  const point = atPrecision(held, precision);
+  savePlace(data, { ...point, name: nameOf(point) });
   void renewDevicePlace(data, services);
 }
 
@@ -71,7 +78,7 @@ export function devicePlaceOf({ places }: AppData): Place | null {
 function devicePlaceAt({ locale }: AppData, { lat, lon }: Coordinates, nowMs: number): Place {
   return {
     id: DEVICE_PLACE_ID,
-    name: nearestCity({ lat, lon })?.name ?? '',
+    name: nameOf({ lat, lon }),
     lat,
     lon,
     timeZone: locale.getState().region.timeZone,

@@ -1,11 +1,14 @@
 /** What follows from what. Screens change inputs only, and everything else starts here. */
 import { HOUR_MS, SECOND_MS } from '@sighting/core';
 import type { StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
+import { activePlaceOf } from '../model/places/placeList';
+import { alertSettingsOf } from '../model/settings';
 import type { Services } from '../services/services';
 import type { Unsubscribe } from '../services/system';
 import type { AppData } from '../state/appData';
-import { devicePlaceOf, renewDevicePlace } from './devicePlace';
+import { renewDevicePlace } from './devicePlace';
 import { recomputeForecast } from './recompute';
 import { refreshOrbitIfDue } from './refreshOrbit';
 import { reportError } from './reportError';
@@ -25,18 +28,23 @@ export function startReactions(data: AppData, services: Services): Unsubscribe {
   const recompute = (): void => recomputeForecast(data, clock);
   const updatePush = (): void => void syncPush(data, services);
 
+  function relocate(): void {
+    if (activePlaceOf(data.places.getState())?.isDevice) void renewDevicePlace(data, services);
+  }
+
   function catchUp(): void {
     rereadRegion(data, services);
     recompute();
     refresh();
-    if (devicePlaceOf(data)) void renewDevicePlace(data, services);
+    relocate();
   }
 
   function tick(): void {
     if (!data.moment.getState().isForeground) return;
     const nowMs = clock.nowMs();
     const lastSighting = data.forecast.getState()?.sightings.at(-1);
-    if (lastSighting && Date.parse(lastSighting.end) < nowMs) recompute();
+    if (hourOf(nowMs) !== hourOf(data.moment.getState().nowMs)) catchUp();
+    else if (lastSighting && Date.parse(lastSighting.end) < nowMs) recompute();
     data.moment.setState({ nowMs });
   }
 
@@ -47,15 +55,15 @@ export function startReactions(data: AppData, services: Services): Unsubscribe {
       data.moment.setState({ isForeground, nowMs: clock.nowMs() });
       if (isForeground) catchUp();
     }),
-    onChange(data.moment, ({ nowMs }) => Math.floor(nowMs / HOUR_MS), catchUp),
     onChange(data.settings, ({ welcomeDone }) => welcomeDone, refresh),
+    onChange(data.places, (list) => activePlaceOf(list)?.id, relocate),
 
     data.places.subscribe(recompute),
     onChange(data.orbit, ({ ephemeris }) => ephemeris, recompute),
     onChange(data.settings, ({ precision }) => precision, recompute),
 
     data.forecast.subscribe(reschedule),
-    data.settings.subscribe(reschedule),
+    onChange(data.settings, alertSettingsOf, reschedule),
     data.reminders.subscribe(reschedule),
 
     onChange(data.settings, ({ notificationsOn, newsOn }) => notificationsOn && newsOn, updatePush),
@@ -74,12 +82,16 @@ export function startReactions(data: AppData, services: Services): Unsubscribe {
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }
 
+function hourOf(timeMs: number): number {
+  return Math.floor(timeMs / HOUR_MS);
+}
+
 function onChange<T>(
   store: StoreApi<T>,
   select: (state: T) => unknown,
   react: () => void,
 ): Unsubscribe {
   return store.subscribe((state, before) => {
-    if (select(state) !== select(before)) react();
+    if (!shallow(select(state), select(before))) react();
   });
 }

@@ -72,3 +72,13 @@ test('a planned burn moves the next sighting, also offline after a restart', asy
 
   expect(screen.getByText('23:08')).toBeOnTheScreen();
 });
+
+test('a trajectory that failed to come is asked for again at the next launch', async () => {
+  const phone = phoneInUse();
+  phone.orbitSource.fetchTrajectory.mockRejectedValueOnce(new Error('Timed out'));
+  await renderApp(phone);
+
+  await killAndReopen(phone);
+
+  expect(phone.orbitSource.fetchTrajectory).toHaveBeenCalledTimes(2);
+});

@@ -1,5 +1,6 @@
 import { DAY_MS, newerElements, SECOND_MS } from '@sighting/core';
 
+import type { OrbitSource } from '../services/backend';
 import type { Services } from '../services/services';
 import type { AppData } from '../state/appData';
 import { recomputeEphemeris } from './recompute';
@@ -13,23 +14,31 @@ export async function refreshOrbit(
 ): Promise<void> {
   await data.queries.query({
     ...ORBIT_QUERY,
-    queryFn: async () => {
-      const [elements, trajectory] = await Promise.allSettled([
-        orbitSource.fetchElements(),
-        orbitSource.fetchTrajectory(data.trajectory.getState().etag),
-      ]);
-      if (elements.status === 'fulfilled')
-        data.elements.setState((held) => newerElements(held, elements.value));
-      if (trajectory.status === 'fulfilled' && trajectory.value)
-        data.trajectory.setState(trajectory.value);
-
-      data.orbit.setState({
-        refreshFailed: elements.status === 'rejected' || trajectory.status === 'rejected',
-      });
-      recomputeEphemeris(data);
-      return null;
-    },
+    queryFn: () => fetchOrbitData(data, orbitSource).then(() => null),
   });
+}
+
+async function fetchOrbitData(data: AppData, orbitSource: OrbitSource): Promise<void> {
+  const [elements, trajectory] = await Promise.allSettled([
+    orbitSource.fetchElements(),
+    orbitSource.fetchTrajectory(data.trajectory.getState().etag),
+  ]);
+  const refreshFailed = elements.status === 'rejected' || trajectory.status === 'rejected';
+
+  if (trajectory.status === 'fulfilled' && trajectory.value) {
+    const heldIssuedAtMs = data.trajectory.getState().trajectory?.issuedAtMs ?? -Infinity;
+    if (trajectory.value.trajectory.issuedAtMs >= heldIssuedAtMs)
+      data.trajectory.setState(trajectory.value);
+  }
+  if (elements.status === 'fulfilled') {
+    const held = data.elements.getState();
+    // A refresh stays due, across restarts too, until both halves have come.
+    const fetchedAt = refreshFailed ? held.fetchedAt : elements.value.fetchedAt;
+    data.elements.setState(newerElements(held, { ...elements.value, fetchedAt }));
+  }
+
+  data.orbit.setState({ refreshFailed });
+  recomputeEphemeris(data);
 }
 
 export async function refreshOrbitIfDue(

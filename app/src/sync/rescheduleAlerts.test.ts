@@ -1,17 +1,20 @@
-import { HOUR_MS, MINUTE_MS } from '@sighting/core';
+import { HOUR_MS, MINUTE_MS, SAME_PASS_MS } from '@sighting/core';
 import { AFTER_REBOOST, BEFORE_REBOOST } from '@sighting/core/test/examples';
 import fc from 'fast-check';
 
 import { CABIN, LONDON, SVALBARD, SYDNEY } from '../../test/builders';
 import { phoneInUse, setClock } from '../../test/renderApp';
 import { ALERT_HEIGHTS_DEG, LEAD_TIMES_MIN } from '../model/settings';
-import { placeTestSighting, setReminder } from '../state/alerts';
+import { passRefOf } from '../model/sightings/placedSighting';
+import { placeTestSighting, setReminder } from '../state/reminders';
 import { closeAppData, openAppData } from '../state/appData';
+import { clearAllData } from './clearAllData';
 import { startReactions } from './reactions';
 import { refreshInBackground } from './refreshInBackground';
 import { refreshOrbit } from './refreshOrbit';
 
-const PLACES = [CABIN, LONDON, SYDNEY, SVALBARD];
+const NEXT_DOOR = { ...CABIN, id: 'next-door', name: 'Next door', lat: 45.52 };
+const PLACES = [CABIN, NEXT_DOOR, LONDON, SYDNEY, SVALBARD];
 const settled = () => jest.advanceTimersByTimeAsync(0);
 
 /** The app without its screens, a few days before a reboost. */
@@ -64,6 +67,38 @@ test('a reminder stays when another place becomes active', async () => {
   expect(titles(phone)).toEqual(['Space station at 23:05 over Cabin']);
 });
 
+test('a reminded pass alerts once when the place next door becomes active', async () => {
+  const { phone, data } = await launch();
+  remindOf(data, '2026-07-02T05:31');
+
+  data.places.setState({ activeId: NEXT_DOOR.id });
+  await settled();
+
+  const isForThatPass = ({ fireAtMs }) =>
+    new Date(fireAtMs).toISOString().startsWith('2026-07-02T05');
+  expect(phone.alerts.pending().filter(isForThatPass)).toMatchObject([{ silent: false }]);
+});
+
+test('a test alert that has come does not come again with a shorter lead', async () => {
+  const { phone, data } = await launch({ leadMin: 60 });
+  placeTestSighting(data, Date.now());
+  await jest.advanceTimersByTimeAsync(2 * MINUTE_MS);
+
+  data.settings.setState({ leadMin: 10 });
+  await settled();
+
+  expect(titles(phone).filter((title) => title.startsWith('Test'))).toEqual([]);
+});
+
+test('a background run that starts during "Clear all data" brings nothing back', async () => {
+  const { phone, data } = await launch();
+
+  await Promise.all([clearAllData(data, phone), refreshInBackground(phone)]);
+
+  expect(phone.alerts.pending()).toEqual([]);
+  expect([...phone.storage.items.keys()]).toEqual([]);
+});
+
 test('a test alert survives a restart', async () => {
   const { phone, data, stop } = await launch();
   placeTestSighting(data, Date.now());
@@ -113,6 +148,16 @@ test('a run waits for a slow one before it', async () => {
   expect(phone.alerts.replaceAll).toHaveBeenCalledTimes(1);
 });
 
+/** Alerts for a pass that an earlier one was for too. The two neighbours see the same passes. */
+function countRepeats(alerts) {
+  const passes = alerts.map(({ id }) => passRefOf(id.replace(NEXT_DOOR.id, CABIN.id)));
+  const isSame = (a, b) =>
+    a.placeId === b.placeId && Math.abs(a.startMs - b.startMs) <= SAME_PASS_MS;
+  return passes.filter((pass, index) =>
+    passes.slice(0, index).some((earlier) => isSame(earlier, pass)),
+  ).length;
+}
+
 test('whatever changes, at most 20 alerts are pending, none in the past and none twice', async () => {
   const changes = fc.oneof(
     fc.record({ activeId: fc.constantFrom(...PLACES.map(({ id }) => id)) }),
@@ -152,7 +197,7 @@ test('whatever changes, at most 20 alerts are pending, none in the past and none
         const [plan] = app.phone.alerts.replaceAll.mock.lastCall;
         expect(plan.length).toBeLessThanOrEqual(20);
         expect(plan.filter(({ fireAtMs }) => fireAtMs <= Date.now())).toEqual([]);
-        expect(new Set(plan.map(({ id }) => id)).size).toBe(plan.length);
+        expect(countRepeats([...app.phone.alerts.delivered(), ...plan])).toBe(0);
       }
       app.stop();
     }),

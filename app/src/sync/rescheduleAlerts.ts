@@ -2,11 +2,11 @@ import { HOUR_MS } from '@sighting/core';
 
 import type { Wording } from '../i18n/wording';
 import { planAlerts, runsOutAtMs, type PlanInputs } from '../model/alerts/planAlerts';
-import { passRefOf } from '../model/sightings/placedSighting';
 import { TEST_PLACE_ID } from '../model/sightings/testSighting';
 import type { ChannelNames } from '../services/alerts';
 import type { Services } from '../services/services';
 import type { AppData } from '../state/appData';
+import { remindersOf, scheduledPassesOf } from '../state/reminders';
 import { lookUpPass } from '../state/sightings';
 import { reportError } from './reportError';
 
@@ -48,8 +48,7 @@ async function applyPlan(data: AppData, { alerts, clock }: AlertServices): Promi
   const goneOff = data.alertLog
     .getState()
     .scheduled.filter(({ fireAtMs }) => nowMs - LOG_KEPT_MS < fireAtMs && fireAtMs <= nowMs);
-  const alerted = goneOff.map(({ sightingId }) => passRefOf(sightingId));
-  const plan = permission === 'granted' ? planAlerts({ ...planInputs(data, nowMs), alerted }) : [];
+  const plan = permission === 'granted' ? planAlerts(planInputs(data, nowMs)) : [];
   await alerts.replaceAll(plan);
 
   const pending = plan.flatMap(({ payload, fireAtMs }) =>
@@ -59,15 +58,17 @@ async function applyPlan(data: AppData, { alerts, clock }: AlertServices): Promi
   data.alertStatus.setState({ plan, schedulingFailed: false });
 }
 
-function planInputs(data: AppData, nowMs: number): Omit<PlanInputs, 'alerted'> {
+function planInputs(data: AppData, nowMs: number): PlanInputs {
   const forecast = data.forecast.getState();
-  const { reminders, testStartMs } = data.reminders.getState();
+  const reminders = remindersOf(data);
+  const { testStartMs } = data.reminders.getState();
   const remindedElsewhere = reminders
     .filter(({ isOn, placeId }) => isOn && placeId !== forecast?.place.id)
     .flatMap((reminder) => lookUpPass(data, reminder) ?? []);
   return {
     nowMs,
     reminders,
+    scheduled: scheduledPassesOf(data),
     settings: data.settings.getState(),
     wording: data.locale.getState().wording,
     sightings: [...(forecast?.sightings ?? []), ...remindedElsewhere],

@@ -1,11 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
+import { coordinatesUnder } from '../../src/model/map/viewport';
 import { ShapesLayer } from '../../src/ui/outlineMap/ShapesLayer';
 import { StationDot } from '../../src/ui/sighting/PassPath';
 import { press, renderApp, wait } from '../renderApp';
 
 /** Home's small map is still mounted underneath. */
 const topmost = (component) => screen.UNSAFE_getAllByType(component).at(-1).props;
+
+function underMarker() {
+  const { lat, lon } = coordinatesUnder(topmost(ShapesLayer).frame, topmost(StationDot));
+  return [lat.toFixed(3), lon.toFixed(3)];
+}
 
 beforeEach(async () => {
   await renderApp();
@@ -28,10 +34,10 @@ test('in 10 s the timestamp updates', async () => {
 });
 
 test('the globe shows the same position', async () => {
-  const onFlatMap = topmost(ShapesLayer).shapes.station.marker;
+  const onFlatMap = underMarker();
 
   await press('View: 3D', 'radio');
 
   expect(topmost(ShapesLayer).frame.mode).toBe('globe');
-  expect(topmost(ShapesLayer).shapes.station.marker).toEqual(onFlatMap);
+  expect(underMarker()).toEqual(onFlatMap);
 });

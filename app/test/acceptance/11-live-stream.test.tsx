@@ -41,7 +41,7 @@ test('on a phone that was never online, "Try again" plays it once there is a net
 
 test('a player that never starts is given up on', async () => {
   const phone = phoneInUse();
-  phone.views.StreamPlayer = () => null;
+  phone.views.StreamPlayer = jest.fn(() => null);
   await openResources(phone);
   await press('Live Stream');
 

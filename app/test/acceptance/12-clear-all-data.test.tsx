@@ -49,6 +49,16 @@ test('a request that was under way writes nothing back', async () => {
   expect(phone.alerts.pending()).toEqual([]);
 });
 
+test('a failure is reported, and trying again finishes the job', async () => {
+  const phone = phoneInUse();
+  jest.spyOn(phone.storage, 'removeItem').mockRejectedValueOnce(new Error('The disk is locked'));
+
+  await clearAllData(phone);
+
+  expect(phone.systemUi.confirm.mock.lastCall[0].message).toBe('Some data could not be cleared.');
+  expect([...phone.storage.items.keys()]).toEqual([]);
+});
+
 test('declining the question keeps everything', async () => {
   const phone = phoneInUse();
   phone.systemUi.confirm.mockResolvedValue(false);

@@ -15,7 +15,7 @@ function plan({ settings = {}, ...changes }) {
     sightings: [],
     reminders: [],
     testSighting: null,
-    alerted: [],
+    scheduled: [],
     runsOutAtMs: null,
     ...changes,
   });
@@ -54,7 +54,22 @@ test('a sighting below the threshold has no alert', () => {
 test('a pass that has alerted does not alert again when its start moves later', () => {
   const sighting = aSighting();
 
-  expect(plan({ sightings: [sighting], alerted: [passOf(sighting, -3)] })).toEqual([]);
+  expect(
+    plan({ sightings: [sighting], scheduled: [{ ...passOf(sighting, -3), fireAtMs: nowMs }] }),
+  ).toEqual([]);
+});
+
+test('a pending alert still comes when a longer lead puts its time in the past', () => {
+  const sighting = aSighting({ start: '2027-01-07T12:40Z' });
+  const fireAtMs = Date.parse('2027-01-07T12:30Z');
+
+  const alerts = plan({
+    sightings: [sighting],
+    scheduled: [{ ...passOf(sighting), fireAtMs }],
+    settings: { leadMin: 60 },
+  });
+
+  expect(alerts).toMatchObject([{ fireAtMs }]);
 });
 
 describe('quiet hours', () => {

@@ -1,40 +1,33 @@
 import { RETURN_ESTIMATE_MS, type Outlook } from '@sighting/core';
 
 import type { Wording } from '../../i18n/wording';
-import type { Settings } from '../settings';
-import { resolvePass, type PassRef, type PlacedSighting } from '../sightings/placedSighting';
+import type { PlacedSighting } from '../sightings/placedSighting';
 import { briefingText } from '../words/sighting';
 import { localTime, markedClockText } from '../words/time';
+import { alertTimer, type TimingInputs } from './alertTimes';
 import type { PlannedAlert } from './plannedAlert';
 import { isQuietTime } from './quietHours';
-import { alertTimeMs, choicesById, isWanted, type Reminder } from './reminders';
+import { choicesById, isWanted, type Reminder } from './reminders';
 
 /** One of these is kept for the notice to open the app. */
 const MAX_PENDING = 20;
 
-export interface PlanInputs {
-  nowMs: number;
-  settings: Settings;
+export interface PlanInputs extends TimingInputs {
   wording: Wording;
-  /** The active place's sightings, and those elsewhere that have a reminder on. */
-  sightings: PlacedSighting[];
   reminders: Reminder[];
   testSighting: PlacedSighting | null;
-  /** Passes whose alert has gone off. They get no second one when their start moves. */
-  alerted: PassRef[];
   /** When `sightings` stops being the whole story, or null if opening the app would bring no more. */
   runsOutAtMs: number | null;
 }
 
 /** Every alert that should be pending, in order of time. */
 export function planAlerts(inputs: PlanInputs): PlannedAlert[] {
-  const { nowMs, settings, sightings, testSighting } = inputs;
+  const { settings, sightings, testSighting } = inputs;
   if (!settings.notificationsOn) return [];
 
   const choices = choicesById(inputs.reminders, sightings);
-  const alerted = inputs.alerted.map((pass) => resolvePass(sightings, pass));
   const wanted = sightings
-    .filter((sighting) => isWanted(sighting, choices, settings) && !alerted.includes(sighting))
+    .filter((sighting) => isWanted(sighting, choices.get(sighting.id), settings))
     .sort((a, b) => Date.parse(a.start) - Date.parse(b.start));
   const byHand = [
     ...(testSighting ? [testSighting] : []),
@@ -42,17 +35,17 @@ export function planAlerts(inputs: PlanInputs): PlannedAlert[] {
   ];
   const byThreshold = wanted.filter(({ id }) => !choices.has(id));
 
-  const inOrderOfClaim = [...byHand, ...byThreshold].filter(
-    (sighting) => alertTimeMs(sighting, settings) > nowMs,
-  );
+  const alertTimeOf = alertTimer(inputs);
+  const claims = [...byHand, ...byThreshold].flatMap((sighting) => {
+    const fireAtMs = alertTimeOf(sighting);
+    return fireAtMs === null ? [] : { sighting, fireAtMs };
+  });
 
-  const plan = inOrderOfClaim.slice(0, MAX_PENDING - 1).map((sighting) => {
-    const alert = sightingAlert(sighting, inputs);
+  const plan = claims.slice(0, MAX_PENDING - 1).map(({ sighting, fireAtMs }) => {
+    const alert = sightingAlert(sighting, fireAtMs, inputs);
     return byHand.includes(sighting) ? alert : hushedInQuietHours(alert, inputs);
   });
-  const leftOutMs = inOrderOfClaim
-    .slice(plan.length)
-    .map((sighting) => alertTimeMs(sighting, settings));
+  const leftOutMs = claims.slice(plan.length).map(({ fireAtMs }) => fireAtMs);
   const endsAtMs = Math.min(inputs.runsOutAtMs ?? Infinity, ...leftOutMs);
   if (endsAtMs < Infinity) plan.push(hushedInQuietHours(refreshNotice(endsAtMs, inputs), inputs));
 
@@ -71,11 +64,15 @@ export function runsOutAtMs(outlook: Outlook, nowMs: number): number | null {
   }
 }
 
-function sightingAlert(sighting: PlacedSighting, { settings, wording }: PlanInputs): PlannedAlert {
+function sightingAlert(
+  sighting: PlacedSighting,
+  fireAtMs: number,
+  { wording }: PlanInputs,
+): PlannedAlert {
   const { id, place, start, isTest } = sighting;
   return {
     id,
-    fireAtMs: alertTimeMs(sighting, settings),
+    fireAtMs,
     // The clock time, and not "in 10 minutes": an alert may be read late.
     title: wording.t(isTest ? 'alert.testTitle' : 'alert.title', {
       place: place.name,

@@ -1,4 +1,4 @@
-import { MINUTE_MS, reachesHeight } from '@sighting/core';
+import { reachesHeight } from '@sighting/core';
 import { z } from 'zod';
 
 import type { Settings } from '../settings';
@@ -27,12 +27,8 @@ export function choicesById(
 
 export function isWanted(
   sighting: PlacedSighting,
-  choices: Map<string, boolean>,
+  choice: boolean | undefined,
   settings: Settings,
 ): boolean {
-  return choices.get(sighting.id) ?? reachesHeight(sighting, settings.notifyMinElevDeg);
-}
-
-export function alertTimeMs(sighting: PlacedSighting, { leadMin }: Settings): number {
-  return Date.parse(sighting.start) - leadMin * MINUTE_MS;
+  return choice ?? reachesHeight(sighting, settings.notifyMinElevDeg);
 }

@@ -30,3 +30,8 @@ export function atPrecision<T extends Coordinates>(point: T, precision: Precisio
 export function distanceKm(a: Coordinates, b: Coordinates): number {
   return geoDistance([a.lon, a.lat], [b.lon, b.lat]) * EARTH_RADIUS_KM;
 }
+
+/** Within 50 km, even an overhead pass looks at most 7° different. */
+export function sharesSky(a: Coordinates, b: Coordinates): boolean {
+  return distanceKm(a, b) <= 50;
+}

@@ -8,6 +8,7 @@ import { dateText, localTime } from '../../model/words/time';
 import { useServices } from '../../services/ServicesContext';
 import { useAlertSwitch } from '../../state/alerts';
 import { useAppData } from '../../state/AppDataContext';
+import { useForecast } from '../../state/sightings';
 import { turnAlertsOn } from '../../sync/turnAlertsOn';
 import { AlertTrouble } from '../../ui/AlertTrouble';
 import { Card } from '../../ui/Card';
@@ -18,18 +19,11 @@ import { QuietHours } from './QuietHours';
 import { TestAlert } from './TestAlert';
 
 export function NotificationsScreen(): ReactElement {
-  const wording = useWording();
-  const { t } = wording;
+  const { t } = useWording();
   const data = useAppData();
   const services = useServices();
   const { isOn, trouble } = useAlertSwitch();
-  const planEnd = useStore(data.alertStatus).plan.find(({ payload }) => payload.type === 'refresh');
-
-  const setUntil = planEnd
-    ? t('notifications.setUntil', {
-        date: dateText(wording, localTime(planEnd.fireAtMs, wording.phoneTimeZone), 'weekday'),
-      })
-    : t('notifications.noneSet');
+  const planText = usePlanText();
 
   function switchAlerts(shouldBeOn: boolean): void {
     if (shouldBeOn) void turnAlertsOn(data, services);
@@ -41,7 +35,7 @@ export function NotificationsScreen(): ReactElement {
       <List>
         <SwitchRow
           label={t('notifications.master')}
-          note={isOn ? setUntil : t('notifications.masterText')}
+          note={isOn ? planText : t('notifications.masterText')}
           isOn={isOn}
           onChange={switchAlerts}
         />
@@ -50,6 +44,19 @@ export function NotificationsScreen(): ReactElement {
       {isOn && <AlertOptions />}
     </Page>
   );
+}
+
+/** Says until when alerts are set, or why none is. */
+function usePlanText(): string {
+  const wording = useWording();
+  const { t } = wording;
+  const { plan } = useStore(useAppData().alertStatus);
+  const refreshNotice = plan.find(({ payload }) => payload.type === 'refresh');
+
+  if (useForecast()?.outlook.kind === 'outOfDate') return t('empty.outOfDate');
+  if (!refreshNotice || plan.length === 1) return t('notifications.noneSet');
+  const end = localTime(refreshNotice.fireAtMs, wording.phoneTimeZone);
+  return t('notifications.setUntil', { date: dateText(wording, end, 'weekday') });
 }
 
 function AlertOptions(): ReactElement {

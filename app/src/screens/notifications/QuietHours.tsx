@@ -30,21 +30,25 @@ function HourStepper({ setting }: { setting: 'quietFromHour' | 'quietUntilHour' 
   const wording = useWording();
   const { t } = wording;
   const [hour, setHour] = useSetting(setting);
+  const [otherEnd] = useSetting(setting === 'quietFromHour' ? 'quietUntilHour' : 'quietFromHour');
   const label = t(`notifications.${setting}`, {
     time: clockText(wording, localTime(hour * HOUR_MS, 'utc')),
   });
+
+  /** The two ends never meet, which would leave no quiet hours at all. */
+  function step(hours: number): void {
+    const next = (hour + hours + 24) % 24;
+    setHour(next === otherEnd ? (next + hours + 24) % 24 : next);
+  }
+
   return (
     <ListRow label={label}>
       <IconButton
         icon={Minus}
         label={t('notifications.earlier', { label })}
-        onPress={() => setHour((hour + 23) % 24)}
+        onPress={() => step(-1)}
       />
-      <IconButton
-        icon={Plus}
-        label={t('notifications.later', { label })}
-        onPress={() => setHour((hour + 1) % 24)}
-      />
+      <IconButton icon={Plus} label={t('notifications.later', { label })} onPress={() => step(1)} />
     </ListRow>
   );
 }

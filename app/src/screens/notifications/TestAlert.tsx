@@ -7,7 +7,7 @@ import { useWording } from '../../i18n/WordingContext';
 import { passRefOf } from '../../model/sightings/placedSighting';
 import { TEST_PLACE_ID } from '../../model/sightings/testSighting';
 import { countdownText } from '../../model/words/time';
-import { placeTestSighting } from '../../state/alerts';
+import { placeTestSighting } from '../../state/reminders';
 import { useAppData } from '../../state/AppDataContext';
 import { useNowMs } from '../../state/moment';
 import { useForecast } from '../../state/sightings';

@@ -22,10 +22,17 @@ export function PrivacyScreen({ onCleared }: { onCleared: () => void }): ReactEl
   const confirmLoss = useConfirmLoss();
   const chosen = useStore(data.settings);
 
+  function askToRetry(): Promise<boolean> {
+    return confirmLoss(t('trouble.title'), t('privacy.clearFailed'), t('common.retry'));
+  }
+
   async function clear(): Promise<void> {
-    if (await confirmLoss(t('privacy.clearTitle'), t('privacy.clearText'), t('privacy.clear'))) {
-      await clearAllData(data, services).finally(onCleared);
-    }
+    if (!(await confirmLoss(t('privacy.clearTitle'), t('privacy.clearText'), t('privacy.clear'))))
+      return;
+
+    let isCleared = await clearAllData(data, services);
+    while (!isCleared && (await askToRetry())) isCleared = await clearAllData(data, services);
+    onCleared();
   }
 
   return (
@@ -59,6 +66,9 @@ export function PrivacyScreen({ onCleared }: { onCleared: () => void }): ReactEl
       </List>
       <Text variant="small" color="muted">
         {t('privacy.others')}
+      </Text>
+      <Text variant="small" color="muted">
+        {t('privacy.token')}
       </Text>
       <Button kind="danger" icon={Trash} label={t('privacy.clear')} onPress={clear} />
     </Page>

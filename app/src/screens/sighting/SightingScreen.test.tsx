@@ -68,6 +68,14 @@ test('the toggle takes away an alert above the threshold', async () => {
   expect(hasAlertAt(phone, '2027-01-14T22:44')).toBe(false);
 });
 
+test('an alert in quiet hours can be made to sound', async () => {
+  const { alerts } = await openSighting(/17:54/, { notificationsOn: true, quietFromHour: 17 });
+  expect(alerts.pending()[0].silent).toBe(true);
+
+  await press('Play a sound in quiet hours', 'switch');
+  expect(alerts.pending()[0].silent).toBe(false);
+});
+
 test('the toggle says when the master switch is off', async () => {
   await openSighting();
 

@@ -1,4 +1,4 @@
-import { brightnessOf, isWithin, SECOND_MS, windowOf } from '@sighting/core';
+import { brightnessOf, SECOND_MS } from '@sighting/core';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Cloud from 'lucide-react-native/icons/cloud';
 import ScanEye from 'lucide-react-native/icons/scan-eye';
@@ -6,6 +6,7 @@ import Sparkle from 'lucide-react-native/icons/sparkle';
 import type { ReactElement } from 'react';
 
 import { useWording } from '../../i18n/WordingContext';
+import { visibleStationAt } from '../../model/sightings/arc';
 import type { PlacedSighting } from '../../model/sightings/placedSighting';
 import { degreesText } from '../../model/words/directions';
 import { useRootNavigation, type ScreenProps } from '../../navigation/routes';
@@ -105,7 +106,7 @@ function Details({ sighting }: { sighting: PlacedSighting }): ReactElement {
 function Overview({ sighting }: { sighting: PlacedSighting }): ReactElement {
   const { t } = useWording();
   const nowMs = useNowMs(SECOND_MS);
-  const station = isWithin(windowOf(sighting), nowMs) ? sighting.directionAt(nowMs) : null;
+  const station = visibleStationAt(sighting, nowMs);
   return (
     <Column gap="xs">
       <SightingHeadline label={sighting.place.name} sighting={sighting} nowMs={nowMs} />
