@@ -24,6 +24,7 @@ interface Row {
   featureCode: string;
   country: string;
   region: string;
+  regionCode: string;
   population: number;
   timeZone: string;
 }
@@ -42,6 +43,7 @@ function parseRow(line: string): Row {
     featureCode: cell(7),
     country: cell(8),
     region: regionNames.get(`${cell(8)}.${cell(10)}`) ?? '',
+    regionCode: cell(10),
     population: Number(cell(14)),
     timeZone: cell(17),
   };
@@ -57,6 +59,11 @@ function keysOf(row: Row): string {
     ? row.otherNames.filter((name) => IN_A_SCRIPT_OF_OURS.test(name))
     : [];
   return `|${unique([row.name, row.asciiName, ...otherNames].map(searchKey)).join('|')}|`;
+}
+
+function codesOf({ country, regionCode }: Row): string {
+  if (country === 'US') return `${regionCode.toLowerCase()} usa`;
+  return country === 'GB' ? 'uk' : '';
 }
 
 function countryNamesIn(language: string, countries: string[]): string[] {
@@ -87,6 +94,7 @@ const table: CityTable = {
     LANGUAGES.map((language) => [language, countryNamesIn(language, countries)]),
   ),
   regions: allRegions,
+  regionCodes: allRegions.map((name) => codesOf(rows.find((row) => row.region === name)!)),
   timeZones,
 };
 

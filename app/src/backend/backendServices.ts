@@ -1,5 +1,6 @@
 import {
   articleSchema,
+  bodyUrlOf,
   cloudForecastSchema,
   feedSchema,
   positionRecordSchema,
@@ -30,8 +31,9 @@ export function backendServices(backendUrl: string, pushToken: PushToken): Backe
     },
     contentFeed: {
       fetchFeed: async () => readJson(await client.get('v1/feed'), feedSchema),
+      // ky wants a path without its leading slash.
       fetchArticle: async (postId) =>
-        readJson(await client.get(`v1/posts/${postId}`), articleSchema),
+        readJson(await client.get(bodyUrlOf(postId).slice(1)), articleSchema),
     },
     cloudSource: {
       fetchForecast: async (cell) =>

@@ -1,6 +1,6 @@
 import { searchCities } from './citySearch';
 import { areaOfCity } from './cityTable';
-import { nearestCity } from './nearbyCities';
+import { nameOf } from './nearbyCities';
 
 test.each([
   ['sao paulo', 'São Paulo'],
@@ -8,6 +8,7 @@ test.each([
   ['montréal', 'Montréal'],
   [' new  york ', 'New York City'],
   ['st. petersburg', 'Saint Petersburg'],
+  ['ft worth', 'Fort Worth'],
   ['lodz', 'Łódź'],
   ['München', 'Munich'],
   ['東京', 'Tokyo'],
@@ -16,11 +17,14 @@ test.each([
   expect(searchCities(query, 'en')[0].name).toBe(name);
 });
 
-test('a region after the name picks among cities of that name', () => {
-  const [paris] = searchCities('Paris, Texas', 'en');
+test.each(['Paris, Texas', 'paris tx', 'paris usa'])(
+  '"%s" picks among cities of that name',
+  (query) => {
+    const [paris] = searchCities(query, 'en');
 
-  expect(areaOfCity(paris.row, 'en')).toBe('Texas, United States');
-});
+    expect(areaOfCity(paris.row, 'en')).toBe('Texas, United States');
+  },
+);
 
 test("the country is named in the user's language", () => {
   const [paris] = searchCities('Paris', 'de');
@@ -33,5 +37,9 @@ test.each(['', '|', 'qqqq'])('"%s" finds nothing', (query) => {
 });
 
 test('a place far from any city has no name', () => {
-  expect(nearestCity({ lat: 0, lon: -30 })).toBeNull();
+  expect(nameOf({ lat: 0, lon: -30 })).toBe('');
+});
+
+test('the Eiffel Tower is in Paris, though a suburb is nearer', () => {
+  expect(nameOf({ lat: 48.858, lon: 2.294 })).toBe('Paris');
 });

@@ -51,10 +51,11 @@ function rowsMatching(name: string): number[] {
   return [...rows];
 }
 
-/** The cities of exactly this name. An area that is not known, such as "TX", hides none of them. */
+/** The cities of exactly this name. An area that is not known hides none of them. */
 function rowsByArea(name: string, areaWords: string[], language: Language): number[] {
+  const { region, regionCodes } = cityTable();
   const wordsMatched = (row: number): number => {
-    const area = ` ${searchKey(areaOfCity(row, language))}`;
+    const area = ` ${searchKey(areaOfCity(row, language))} ${regionCodes[region[row]!]}`;
     return areaWords.filter((word) => area.includes(` ${word}`)).length;
   };
   return rowsContaining(`|${name}|`).sort((a, b) => wordsMatched(b) - wordsMatched(a) || a - b);

@@ -15,6 +15,8 @@ export interface CityTable {
 
   countries: Record<string, string[]>;
   regions: string[];
+  /** How people shorten each region and its country: "tx usa". */
+  regionCodes: string[];
   timeZones: string[];
 }
 

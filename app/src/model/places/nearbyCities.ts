@@ -3,18 +3,27 @@ import type { Coordinates } from '@sighting/core';
 import { cityAt, cityTable, type City } from './cityTable';
 import { distanceKm } from './place';
 
-const NEAR_KM = 50;
 const KM_PER_DEG_OF_LATITUDE = 111;
+const NAMED_WITHIN_KM = 50;
 
-/** The nearest city within 50 km. It names a place without any geocoder seeing it. */
-export function nearestCity(point: Coordinates): City | null {
+/** A large city names its own outskirts, though a suburb's centre may be this much nearer. */
+const OUTSKIRTS_KM = 4;
+
+/** The most populous first. */
+export function citiesWithin(radiusKm: number, point: Coordinates): (City & { km: number })[] {
   const { lat, lon } = cityTable();
-  let nearest: { row: number; km: number } | null = null;
-
+  const cities = [];
   for (let row = 0; row < lat.length; row++) {
-    if (Math.abs(lat[row]! - point.lat) * KM_PER_DEG_OF_LATITUDE > NEAR_KM) continue;
+    if (Math.abs(lat[row]! - point.lat) * KM_PER_DEG_OF_LATITUDE > radiusKm) continue;
     const km = distanceKm(point, { lat: lat[row]!, lon: lon[row]! });
-    if (km < (nearest?.km ?? NEAR_KM)) nearest = { row, km };
+    if (km <= radiusKm) cities.push({ ...cityAt(row), km });
   }
-  return nearest && cityAt(nearest.row);
+  return cities;
+}
+
+/** Names a spot without any geocoder seeing it. Empty if no city is near. */
+export function nameOf(point: Coordinates): string {
+  const cities = citiesWithin(NAMED_WITHIN_KM, point);
+  const nearestKm = Math.min(...cities.map(({ km }) => km));
+  return cities.find(({ km }) => km <= nearestKm + OUTSKIRTS_KM)?.name ?? '';
 }

@@ -10,6 +10,10 @@ test('the time zone of raw coordinates is looked up', () => {
   expect(read({}).details.timeZone).toBe('America/Toronto');
 });
 
+test('coordinates in a border town get its time zone', () => {
+  expect(read({ lat: '32.73', lon: '-114.62' }).details.timeZone).toBe('America/Phoenix');
+});
+
 test("a city's own time zone wins", () => {
   expect(read({ timeZone: 'America/Phoenix' }).details.timeZone).toBe('America/Phoenix');
 });

@@ -7,5 +7,7 @@ export function searchKey(name: string): string {
     .replace(/ß/g, 'ss')
     .replace(/[\s.,|()/–-]+/g, ' ')
     .replace(/\b(saint|sankt)\b/g, 'st')
+    .replace(/\bft\b/g, 'fort')
+    .replace(/\bmt\b/g, 'mount')
     .trim();
 }

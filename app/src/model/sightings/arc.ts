@@ -1,4 +1,4 @@
-import { MINUTE_MS, windowOf, type SkyDirection, type TimeWindow } from '@sighting/core';
+import { isWithin, MINUTE_MS, windowOf, type SkyDirection, type TimeWindow } from '@sighting/core';
 
 import type { PlacedSighting } from './placedSighting';
 
@@ -32,4 +32,9 @@ function sample(
   }
   timesMs.push(toMs);
   return timesMs.map((timeMs) => ({ timeMs, ...directionAt(timeMs) }));
+}
+
+/** Null before and after the sighting. */
+export function visibleStationAt(sighting: PlacedSighting, timeMs: number): SkyDirection | null {
+  return isWithin(windowOf(sighting), timeMs) ? sighting.directionAt(timeMs) : null;
 }

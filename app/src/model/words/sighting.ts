@@ -1,4 +1,4 @@
-import { ratingOf, windowOf } from '@sighting/core';
+import { isBrief, ratingOf, windowOf, type SkyDirection } from '@sighting/core';
 
 import type { Wording } from '../../i18n/wording';
 import type { PlacedSighting } from '../sightings/placedSighting';
@@ -10,6 +10,14 @@ export function appearText(wording: Wording, sighting: PlacedSighting): string {
   return wording.t(`sighting.appears.${sighting.startEdge}`, {
     height: Math.round(sighting.appearElevDeg),
     direction: compassPhrase(wording, sighting.appearAzDeg),
+  });
+}
+
+/** "Now 54° up in the north-east" */
+export function nowText(wording: Wording, { azimuthDeg, elevationDeg }: SkyDirection): string {
+  return wording.t('sighting.nowAt', {
+    height: Math.round(elevationDeg),
+    direction: compassPhrase(wording, azimuthDeg),
   });
 }
 
@@ -40,7 +48,11 @@ export function statusText(wording: Wording, sighting: PlacedSighting, nowMs: nu
   if (nowMs < fromMs) return countdownText(wording, fromMs - nowMs);
   if (nowMs > toMs) return wording.t('sighting.over');
   return wording.t('sighting.visibleNow', {
-    time: clockText(wording, localTime(toMs, sighting.place.timeZone)),
+    time: clockText(
+      wording,
+      localTime(toMs, sighting.place.timeZone),
+      isBrief(sighting) ? 'second' : 'minute',
+    ),
   });
 }
 

@@ -50,8 +50,9 @@ export function dayText(wording: Wording, time: DateTime, nowMs: number): string
 }
 
 /** "Thu 14 Jan · 17:54" */
-export function dayAndClockText(wording: Wording, time: DateTime): string {
-  return `${dateText(wording, time, 'short')} · ${clockText(wording, time)}`;
+export function dayAndClockText(wording: Wording, place: Place, iso: string): string {
+  const date = dateText(wording, localTime(iso, place.timeZone), 'short');
+  return `${date} · ${markedClockText(wording, place, iso)}`;
 }
 
 function dayNumber({ year, month, day }: DateTime): number {
@@ -81,7 +82,7 @@ export function countdownText({ t }: Wording, remainingMs: number): string {
     seconds: Math.floor(remainingMs / SECOND_MS),
   }).shiftTo('days', 'hours', 'minutes', 'seconds');
 
-  if (days > 0) return t('time.inDays', { count: days, hours });
+  if (days > 0) return t(hours > 0 ? 'time.inDays' : 'time.inWholeDays', { count: days, hours });
   if (hours > 0) return t('time.inHours', { hours, minutes });
   return minutes > 0 ? t('time.inMinutes', { minutes, seconds }) : t('time.inSeconds', { seconds });
 }

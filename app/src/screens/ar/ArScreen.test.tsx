@@ -149,6 +149,7 @@ describe('with a compass that is 20° out', () => {
       { x: 180, y: 300, translationX: 160 },
     ];
     await happen(() => fireGestureHandler(getByGestureTestId('align'), drag));
+    return phone;
   }
 
   test('dragging the overlay removes the error', async () => {
@@ -156,6 +157,16 @@ describe('with a compass that is 20° out', () => {
 
     await press('Done');
     await wait(400);
+
+    expect(screen.getByText('It will appear here')).toBeOnTheScreen();
+  });
+
+  test('the alignment outlasts a look at another tab', async () => {
+    const phone = await dragIntoLine();
+
+    await openTab('Home');
+    await openTab('AR');
+    await aim(phone, NEXT.appearAzDeg + 20, 10);
 
     expect(screen.getByText('It will appear here')).toBeOnTheScreen();
   });

@@ -7,6 +7,7 @@ import { useForecast } from '../../state/sightings';
 import { BelowStatusBar, Page } from '../../ui/Page';
 import { ArView } from './ArView';
 import { NoArc } from './NoArc';
+import { useAlignment } from './useAlignment';
 import { useCameraAccess } from './useCameraAccess';
 
 export function ArScreen({ navigation, route }: TabProps<'Ar'>): ReactElement | null {
@@ -14,6 +15,7 @@ export function ArScreen({ navigation, route }: TabProps<'Ar'>): ReactElement | 
   const place = useForecast()?.place;
   const isInView = useIsInView();
   const [tutorialDone] = useSetting('tutorialArDone');
+  const alignmentDeg = useAlignment(isInView);
   const camera = useCameraAccess({
     isInView,
     mayAsk: place !== undefined && tutorialDone && !isInfoOpen,
@@ -38,6 +40,7 @@ export function ArScreen({ navigation, route }: TabProps<'Ar'>): ReactElement | 
       activePlace={place}
       sightingId={sightingId}
       camera={camera}
+      alignmentDeg={alignmentDeg}
       isInfoOpen={isInfoOpen}
       onInfoOpen={(isOpen) => navigation.setParams({ isInfoOpen: isOpen })}
     />

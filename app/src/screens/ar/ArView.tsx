@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { useWording } from '../../i18n/WordingContext';
 import type { Place } from '../../model/places/place';
@@ -28,6 +29,7 @@ interface Props {
   activePlace: Place;
   sightingId: string | undefined;
   camera: CameraAccess;
+  alignmentDeg: SharedValue<number>;
   isInfoOpen: boolean;
   onInfoOpen: (isOpen: boolean) => void;
 }
@@ -36,6 +38,7 @@ export function ArView({
   activePlace,
   sightingId,
   camera,
+  alignmentDeg,
   isInfoOpen,
   onInfoOpen,
 }: Props): ReactElement {
@@ -46,7 +49,7 @@ export function ArView({
 
   const scene = useScene(activePlace, sightingId);
   const whereabouts = useWhereabouts(scene.place);
-  const aim = useAim(whereabouts.earthField.declinationDeg);
+  const aim = useAim(whereabouts.earthField.declinationDeg, alignmentDeg);
   const livePosition = useLivePosition();
   const showsSky = aim.hasCompass && camera !== 'refused';
 
@@ -75,7 +78,7 @@ export function ArView({
         <CompassRibbon ref={ribbonRef} aim={aim} target={scene.target} />
 
         <Column fill style={styles.seeThrough}>
-          <Warnings place={scene.place} hasCompass={aim.hasCompass} {...whereabouts} />
+          <Warnings scene={scene} hasCompass={aim.hasCompass} {...whereabouts} />
           {!showsSky && (
             <ChartInstead scene={scene} lacks={aim.hasCompass ? 'camera' : 'compass'} />
           )}

@@ -1,27 +1,38 @@
+import Clock from 'lucide-react-native/icons/clock';
 import Compass from 'lucide-react-native/icons/compass';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState, type ReactElement } from 'react';
 
 import { useWording } from '../../i18n/WordingContext';
 import type { EarthField } from '../../model/ar/magnetism';
-import type { Place } from '../../model/places/place';
 import { Notice } from '../../ui/Notice';
 import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useNeedsCalibrating } from './useNeedsCalibrating';
+import type { Scene } from './useScene';
 
 interface Props {
-  place: Place;
+  scene: Scene;
   hasCompass: boolean;
   earthField: EarthField;
   isFarFromPlace: boolean;
 }
 
-export function Warnings({ place, hasCompass, earthField, isFarFromPlace }: Props): ReactElement {
+export function Warnings({
+  scene: { place, missed },
+  hasCompass,
+  earthField,
+  isFarFromPlace,
+}: Props): ReactElement {
   const { t } = useWording();
   const needsCalibrating = useNeedsCalibrating(earthField);
   return (
     <>
+      {missed && (
+        <Dismissible>
+          <Notice icon={Clock} text={t(`sighting.${missed}`)} />
+        </Dismissible>
+      )}
       {isFarFromPlace && (
         <Dismissible>
           <Notice icon={MapPinOff} text={t('ar.farAway', { place: place.name })} />

@@ -14,15 +14,13 @@ const FIRST_READING_MS = 3000;
 /** Where the phone points. These values live on the UI thread, and a change renders nothing. */
 export interface Aim {
   attitude: SharedValue<Quaternion | null>;
-  /** The compass's error, as the user dragged it away. */
   alignmentDeg: SharedValue<number>;
   pose: DerivedValue<Pose | null>;
   hasCompass: boolean;
 }
 
-export function useAim(declinationDeg: number): Aim {
+export function useAim(declinationDeg: number, alignmentDeg: SharedValue<number>): Aim {
   const attitude = useSharedValue<Quaternion | null>(null);
-  const alignmentDeg = useSharedValue(0);
   const pose = useDerivedValue(() => {
     const current = attitude.get();
     return current && poseOf(current, declinationDeg + alignmentDeg.get());

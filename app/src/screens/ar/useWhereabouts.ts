@@ -4,14 +4,11 @@ import { useMemo } from 'react';
 
 import { useWording } from '../../i18n/WordingContext';
 import { earthFieldAt, type EarthField } from '../../model/ar/magnetism';
-import { atPrecision, distanceKm, type Place } from '../../model/places/place';
+import { atPrecision, sharesSky, type Place } from '../../model/places/place';
 import { isOnPhoneClock, localTime } from '../../model/words/time';
 import { useServices } from '../../services/ServicesContext';
 import { useNowMs } from '../../state/moment';
 import { useSetting } from '../../state/settings';
-
-/** From this far away, an overhead pass looks about 7° different. */
-const FAR_KM = 50;
 
 /** What depends on where the phone itself is. Without a fix, the place shown has to do. */
 export function useWhereabouts(place: Place): { earthField: EarthField; isFarFromPlace: boolean } {
@@ -29,7 +26,7 @@ export function useWhereabouts(place: Place): { earthField: EarthField; isFarFro
     () => ({
       earthField: earthFieldAt(fix ?? place, todayMs),
       isFarFromPlace: fix
-        ? distanceKm(fix, place) > FAR_KM
+        ? !sharesSky(fix, place)
         : !isOnPhoneClock(wording, localTime(todayMs, place.timeZone)),
     }),
     [fix, place, todayMs, wording],

@@ -11,7 +11,7 @@ import { AlertTrouble } from '../../ui/AlertTrouble';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 
 /** Offers alerts once. After that it appears only if something keeps them from arriving. */
@@ -22,6 +22,18 @@ export function AlertOffer(): ReactElement | null {
   const { notificationsOn, alertOfferDone, leadMin } = useStore(data.settings);
   const { trouble } = useAlertSwitch();
 
+  if (notificationsOn && trouble === 'blocked') {
+    return (
+      <Column>
+        <AlertTrouble trouble={trouble} />
+        <Button
+          kind="plain"
+          label={t('common.notNow')}
+          onPress={() => data.settings.setState({ notificationsOn: false })}
+        />
+      </Column>
+    );
+  }
   if (notificationsOn) return trouble && <AlertTrouble trouble={trouble} />;
   if (alertOfferDone) return null;
   return (

@@ -1,21 +1,25 @@
 import { ratingOf } from '@sighting/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useRef, type ReactElement } from 'react';
 import { View, type ScrollView } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useWording } from '../../i18n/WordingContext';
 import type { PlacedSighting } from '../../model/sightings/placedSighting';
-import { dayAndClockText, localTime } from '../../model/words/time';
+import { dayAndClockText } from '../../model/words/time';
 import type { TabProps } from '../../navigation/routes';
+import { useAppData } from '../../state/AppDataContext';
 import { useForecast, useUpcomingSightings } from '../../state/sightings';
 import { useOrbitRefresh } from '../../sync/useOrbitRefresh';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
 import { LinkRow, List } from '../../ui/List';
+import { Notice } from '../../ui/Notice';
 import { BelowStatusBar, Page, usePullToRefresh } from '../../ui/Page';
 import { EstimatedNotice } from '../../ui/sighting/EstimatedNotice';
 import { NoSightings } from '../../ui/sighting/NoSightings';
@@ -31,6 +35,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
   const { t } = wording;
   const forecast = useForecast();
   const orbit = useOrbitRefresh();
+  const { lastFixFailed } = useStore(useAppData().location);
   const sightings = useUpcomingSightings();
   const [next] = sightings;
   const nextGood = sightings.find((sighting) => ratingOf(sighting) !== 'poor');
@@ -74,13 +79,16 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
           )}
         </View>
 
+        {forecast?.place.isDevice && lastFixFailed && (
+          <Notice icon={LocateOff} text={t('locations.stale')} />
+        )}
         {next && orbit.hasFailed && <EstimatedNotice />}
         {nextGood && nextGood !== next && (
           <List>
             <LinkRow
               icon={Sparkles}
               label={t('home.nextGood')}
-              note={dayAndClockText(wording, localTime(nextGood.start, nextGood.place.timeZone))}
+              note={dayAndClockText(wording, nextGood.place, nextGood.start)}
               onPress={() => open(nextGood)}
             />
           </List>

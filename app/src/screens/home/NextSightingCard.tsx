@@ -2,9 +2,10 @@ import { SECOND_MS } from '@sighting/core';
 import type { ReactElement } from 'react';
 
 import { useWording } from '../../i18n/WordingContext';
+import { visibleStationAt } from '../../model/sightings/arc';
 import type { PlacedSighting } from '../../model/sightings/placedSighting';
 import { degreesText, directionCode } from '../../model/words/directions';
-import { appearText } from '../../model/words/sighting';
+import { appearText, nowText } from '../../model/words/sighting';
 import { useCloudCover } from '../../state/clouds';
 import { useNowMs } from '../../state/moment';
 import { Card } from '../../ui/Card';
@@ -36,9 +37,7 @@ export function NextSightingCard({
         onPress={onPress}
       >
         <Card>
-          <TickingHeadline sighting={sighting} />
-          <PassProfile sighting={sighting} />
-          <Text>{appearText(wording, sighting)}</Text>
+          <WhenAndWhere sighting={sighting} />
           <Stats
             stats={[
               {
@@ -64,12 +63,16 @@ export function NextSightingCard({
   );
 }
 
-function TickingHeadline({ sighting }: { sighting: PlacedSighting }): ReactElement {
+/** The parts that change every second. */
+function WhenAndWhere({ sighting }: { sighting: PlacedSighting }): ReactElement {
+  const wording = useWording();
+  const nowMs = useNowMs(SECOND_MS);
+  const station = visibleStationAt(sighting, nowMs);
   return (
-    <SightingHeadline
-      label={useWording().t('home.next')}
-      sighting={sighting}
-      nowMs={useNowMs(SECOND_MS)}
-    />
+    <>
+      <SightingHeadline label={wording.t('home.next')} sighting={sighting} nowMs={nowMs} />
+      <PassProfile sighting={sighting} station={station} />
+      <Text>{station ? nowText(wording, station) : appearText(wording, sighting)}</Text>
+    </>
   );
 }

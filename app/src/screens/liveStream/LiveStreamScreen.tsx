@@ -17,6 +17,9 @@ import { space, themedStyles } from '../../ui/theme';
 
 const GIVE_UP_MS = 20_000;
 
+/** For when the backend has never been reached. */
+const NASA_STREAMS_URL = 'https://www.youtube.com/@NASA/streams';
+
 /** YouTube's rule for an embedded player. */
 const MIN_PLAYER_HEIGHT = 200;
 
@@ -26,20 +29,18 @@ export function LiveStreamScreen(): ReactElement {
   const isInView = useIsInView();
   const { content: feed, isOffline, reload } = useFeed();
 
-  if (!feed)
-    return (
-      <Page>
-        {isOffline ? <Unavailable onRetry={reload} /> : <Loading text={t('common.loading')} />}
-      </Page>
-    );
   return (
     <Page>
-      {isInView && <Stream key={feed.liveStreamUrl} url={feed.liveStreamUrl} onRetry={reload} />}
+      {!feed &&
+        (isOffline ? <Unavailable onRetry={reload} /> : <Loading text={t('common.loading')} />)}
+      {feed && isInView && (
+        <Stream key={feed.liveStreamUrl} url={feed.liveStreamUrl} onRetry={reload} />
+      )}
       <Text color="muted">{t('stream.about')}</Text>
       <Button
         icon={ExternalLink}
         label={t('stream.openOutside')}
-        onPress={() => systemUi.openUrl(feed.liveStreamUrl)}
+        onPress={() => systemUi.openUrl(feed?.liveStreamUrl ?? NASA_STREAMS_URL)}
       />
     </Page>
   );

@@ -1,6 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactElement } from 'react';
 
 import { useWording } from '../../i18n/WordingContext';
@@ -8,6 +9,7 @@ import type { Place } from '../../model/places/place';
 import { coordinatesText } from '../../model/words/directions';
 import { useRootNavigation } from '../../navigation/routes';
 import { useAppData } from '../../state/AppDataContext';
+import { removePlace } from '../../state/places';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/layout';
@@ -24,7 +26,7 @@ export const PlaceRow = memo(function PlaceRow({
   const wording = useWording();
   const { t } = wording;
   const navigation = useRootNavigation();
-  const { places } = useAppData();
+  const data = useAppData();
   const coordinates = coordinatesText(wording, place);
   const texts = place.isDevice
     ? { label: t('locations.current'), note: place.name || coordinates }
@@ -36,7 +38,7 @@ export const PlaceRow = memo(function PlaceRow({
         <Touchable
           role="radio"
           aria-checked={isActive}
-          onPress={() => places.setState({ activeId: place.id })}
+          onPress={() => data.places.setState({ activeId: place.id })}
           style={{ flex: 1 }}
         >
           <Row gap="m">
@@ -50,6 +52,13 @@ export const PlaceRow = memo(function PlaceRow({
             </Column>
           </Row>
         </Touchable>
+        {place.isDevice && !isActive && (
+          <IconButton
+            icon={Trash}
+            label={t('locations.forget')}
+            onPress={() => removePlace(data, place.id)}
+          />
+        )}
         {!place.isDevice && (
           <IconButton
             icon={Pencil}

@@ -102,7 +102,7 @@ test("a region's miles lead, with kilometres beside them", async () => {
 
 test('when tiles fail to load, the outline map takes over', async () => {
   const phone = phoneInUse();
-  phone.views.TileMap = () => null;
+  phone.views.TileMap = jest.fn(() => null);
   await openMap(phone);
 
   await happen(topmost(phone.views.TileMap).onLoadError);

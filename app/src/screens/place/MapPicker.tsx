@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWording } from '../../i18n/WordingContext';
-import { nearestCity } from '../../model/places/nearbyCities';
+import { nameOf } from '../../model/places/nearbyCities';
 import { draftOf, type PickedPlace, type PlaceDraft } from '../../model/places/placeForm';
 import { coordinatesText } from '../../model/words/directions';
 import { Button } from '../../ui/Button';
@@ -18,11 +18,13 @@ import { space, themedStyles } from '../../ui/theme';
 import { PickerMap } from './PickerMap';
 
 interface Props {
+  /** Where the map opens, if the form has a spot already. */
+  near: Coordinates | null;
   onPick: (draft: PlaceDraft) => void;
   onClose: () => void;
 }
 
-export function MapPicker({ onPick, onClose }: Props): ReactElement {
+export function MapPicker({ near, onPick, onClose }: Props): ReactElement {
   const wording = useWording();
   const { t } = wording;
   const styles = useStyles();
@@ -31,7 +33,7 @@ export function MapPicker({ onPick, onClose }: Props): ReactElement {
 
   function pickPoint({ lat, lon }: Coordinates): void {
     const point = { lat: Number(lat.toFixed(2)), lon: Number(lon.toFixed(2)) };
-    setPicked({ ...point, name: nearestCity(point)?.name ?? '', timeZone: null });
+    setPicked({ ...point, name: nameOf(point), timeZone: null });
   }
 
   return (
@@ -55,7 +57,13 @@ export function MapPicker({ onPick, onClose }: Props): ReactElement {
         <Column fill>
           <Measured>
             {(size) => (
-              <PickerMap size={size} pin={picked} onTapCity={setPicked} onTapPoint={pickPoint} />
+              <PickerMap
+                size={size}
+                near={near}
+                pin={picked}
+                onTapCity={setPicked}
+                onTapPoint={pickPoint}
+              />
             )}
           </Measured>
           {picked && (

@@ -23,6 +23,7 @@ import { space, usePalette } from '../../ui/theme';
 
 interface Props {
   size: Size;
+  near: Coordinates | null;
   pin: Coordinates | null;
   onTapCity: (city: City) => void;
   onTapPoint: (point: Coordinates) => void;
@@ -32,13 +33,15 @@ const CITIES_FROM_ZOOM = 4;
 const MAX_ZOOM = 256;
 const MINUTES_PER_DEG_OF_LONGITUDE = 4;
 
-export function PickerMap({ size, pin, onTapCity, onTapPoint }: Props): ReactElement {
+export function PickerMap({ size, near, pin, onTapCity, onTapPoint }: Props): ReactElement {
   const { t, phoneTimeZone } = useWording();
   const { clock } = useServices();
   const { text, background, control } = usePalette();
 
   const phoneLon = localTime(clock.nowMs(), phoneTimeZone).offset / MINUTES_PER_DEG_OF_LONGITUDE;
-  const initial = { center: { lat: 0, lon: phoneLon }, zoom: 1 };
+  const initial = near
+    ? { center: near, zoom: 4 * CITIES_FROM_ZOOM }
+    : { center: { lat: 0, lon: phoneLon }, zoom: 1 };
   const { frame, setViewport, zoomBy, isMoving, gesture } = useMovableFrame({
     mode: 'flat',
     size,

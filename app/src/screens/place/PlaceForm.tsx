@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
 import { useWording } from '../../i18n/WordingContext';
+import { cityTable } from '../../model/places/cityTable';
 import { splitPair, type Axis } from '../../model/places/coordinates';
 import { MAX_NAME_LENGTH, type PlaceDetails } from '../../model/places/place';
 import {
@@ -35,7 +36,6 @@ export function PlaceForm({ draft, onChange, onSave }: Props): ReactElement {
   const letters = hemisphereLetters(wording);
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
   const [isMapOpen, setIsMapOpen] = useState(false);
-  const [suggestedName, setSuggestedName] = useState('');
   const faults: DraftFaults = hasTriedSaving ? readDraft(draft, letters).faults : {};
 
   function save(): void {
@@ -45,11 +45,10 @@ export function PlaceForm({ draft, onChange, onSave }: Props): ReactElement {
     else feedback.announce(t('place.notSaved'));
   }
 
-  /** A name that the user gave stays. */
+  /** A name such as "Cabin" stays, and a city's name gives way. */
   function pick(picked: PlaceDraft): void {
-    const hasOwnName = draft.name !== '' && draft.name !== suggestedName;
+    const hasOwnName = draft.name !== '' && !cityTable().name.includes(draft.name);
     onChange(hasOwnName ? { ...picked, name: draft.name } : picked);
-    setSuggestedName(picked.name);
     setIsMapOpen(false);
     Keyboard.dismiss();
   }
@@ -64,7 +63,13 @@ export function PlaceForm({ draft, onChange, onSave }: Props): ReactElement {
     <Column gap="l">
       <CitySearch onPick={(city) => pick(draftOf(city))} />
       <Button icon={MapIcon} label={t('place.pickOnMap')} onPress={() => setIsMapOpen(true)} />
-      {isMapOpen && <MapPicker onPick={pick} onClose={() => setIsMapOpen(false)} />}
+      {isMapOpen && (
+        <MapPicker
+          near={readDraft(draft, letters).details}
+          onPick={pick}
+          onClose={() => setIsMapOpen(false)}
+        />
+      )}
       <Field
         label={t('place.name')}
         value={draft.name}

@@ -28,6 +28,15 @@ test('a city from the search is saved with its time zone, and becomes active', a
   expect(storedPlaces(phone)[1].timeZone).toBe('America/Sao_Paulo');
 });
 
+test("picking another city replaces a city's name", async () => {
+  await openForm('Edit Tokyo', phoneInUse({ places: [TOKYO] }));
+
+  await type('Search for a city', 'sao paulo');
+  await press('São Paulo');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('São Paulo');
+});
+
 test('a pair pasted as the latitude fills both fields', async () => {
   await openForm('Add a place');
 

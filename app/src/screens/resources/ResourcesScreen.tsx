@@ -47,7 +47,7 @@ export function ResourcesScreen({ navigation }: TabProps<'Resources'>): ReactEle
           feed || isOffline ? (
             <EmptyState
               icon={Newspaper}
-              title={t('resources.none')}
+              title={t(isOffline ? 'resources.failed' : 'resources.none')}
               action={{ label: t('common.retry'), onPress: reload }}
             />
           ) : (

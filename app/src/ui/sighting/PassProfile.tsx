@@ -1,5 +1,5 @@
 import { RAD_PER_DEG, SECOND_MS, type SkyDirection } from '@sighting/core';
-import { memo, useId, type ReactElement } from 'react';
+import { memo, useId, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
@@ -11,24 +11,26 @@ import type { PlacedSighting } from '../../model/sightings/placedSighting';
 import { compassCode } from '../../model/words/directions';
 import { SvgLabel } from '../SvgLabel';
 import { usePalette } from '../theme';
-import { PassPath } from './PassPath';
+import { PassPath, StationDot } from './PassPath';
 
 const WIDTH = 300;
 const HEIGHT = 104;
 const GROUND_Y = 84;
-const DOME = { halfWidth: 138, height: 76 };
+const DOME = { halfWidth: 138, height: 72 };
+
+interface Props {
+  sighting: PlacedSighting;
+  station: SkyDirection | null;
+}
 
 /** The pass as someone sees it who faces its middle: the horizon, and the dome of the sky over it. */
-export const PassProfile = memo(function PassProfile({
-  sighting,
-}: {
-  sighting: PlacedSighting;
-}): ReactElement {
+export const PassProfile = memo(function PassProfile({ sighting, station }: Props): ReactElement {
   const wording = useWording();
   const { sky, muted } = usePalette();
   const gradientId = useId();
 
-  const whole = wholeArc(sighting, 15 * SECOND_MS);
+  const whole = useMemo(() => wholeArc(sighting, 15 * SECOND_MS), [sighting]);
+  const visible = useMemo(() => visibleArc(sighting, 6 * SECOND_MS), [sighting]);
   const facingDeg = facingAzimuthDeg(whole);
   const pointOf = ({ azimuthDeg, elevationDeg }: SkyDirection): Point => ({
     x:
@@ -58,10 +60,8 @@ export const PassProfile = memo(function PassProfile({
             {compassCode(wording, facingDeg + 90 * side)}
           </SvgLabel>
         ))}
-        <PassPath
-          whole={whole.map(pointOf)}
-          visible={visibleArc(sighting, 6 * SECOND_MS).map(pointOf)}
-        />
+        <PassPath whole={whole.map(pointOf)} visible={visible.map(pointOf)} />
+        {station && <StationDot {...pointOf(station)} />}
       </Svg>
     </View>
   );

@@ -57,7 +57,7 @@ export const Arc = memo(function Arc({ camera, sighting, isAhead }: Props): Reac
         <Pin camera={camera} direction={points[0]!.direction}>
           <Dot radius={16} color="station" isHollow />
           <Label
-            text={dayAndClockText(wording, localTime(sighting.start, timeZone))}
+            text={dayAndClockText(wording, sighting.place, sighting.start)}
             color="station"
             variant="strong"
             drop={20}
