@@ -70,5 +70,6 @@ create table diagnostic_counts (
 
 -- Down Migration
 
-drop table diagnostic_counts, cloud_forecasts, push_tokens, live_stream, posts, trajectory, elements, turns;
+drop table diagnostic_counts, cloud_forecasts, push_tokens, live_stream, posts;
+drop table trajectory, elements, turns;
 drop function push_token_key;

@@ -12,7 +12,7 @@ import type { Services } from './services';
 /** Within the 30 s that most hosts allow between asking a process to stop and killing it. */
 const SHUTDOWN_LIMIT_MS = 25 * SECOND_MS;
 
-/** Answers requests and runs jobs until the process is told to stop, then finishes those in hand. */
+/** Answers requests and runs jobs until told to stop, then finishes those in hand. */
 export async function serve(app: FastifyInstance, services: Services): Promise<{ port: number }> {
   const { config, log } = services;
   await app.listen({ host: config.host, port: config.port });

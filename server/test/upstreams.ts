@@ -10,7 +10,7 @@ const SHORT_OEM = oemOf(RECORDED_ELEMENTS, {
   toMs: REPLAY_START_MS + HOUR_MS,
 });
 
-/** The replay's outside services. A test may replace any of the `answers`, and read the `requests`. */
+/** The replay's outside services. A test may replace `answers` and read `requests`. */
 export async function startUpstreams(now) {
   const answers = { ...replayUpstreams(now), trajectory: () => ({ body: SHORT_OEM }) };
   const requests = {};

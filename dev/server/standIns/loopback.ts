@@ -18,7 +18,7 @@ export interface StandInReply {
 
 export type Answer = (request: StandInRequest) => StandInReply | Promise<StandInReply>;
 
-export interface StandIn<Path extends string> {
+interface StandIn<Path extends string> {
   urls: Record<Path, string>;
   close(): Promise<void>;
 }

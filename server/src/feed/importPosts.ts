@@ -11,7 +11,7 @@ const MAX_REPLY_BYTES = 3 * 1024 * 1024;
 /** A post dated farther ahead waits for its date, or it would head the list until then. */
 const FARTHEST_AHEAD_MS = HOUR_MS;
 
-/** Reads both of NASA's feeds. One that fails keeps its stored posts, and does not stop the other. */
+/** Reads both of NASA's feeds. One that fails keeps its posts, and does not stop the other. */
 export async function importPosts(services: Services): Promise<void> {
   const { blog, articles } = services.config.upstreamUrls;
   // The blog comes first, so that a post in both feeds counts as a blog post.

@@ -20,7 +20,8 @@ export async function savePost(
        (id, kind, awaits_notice, title, published_at, summary, image_url, original_url, blocks)
      values ($1, $2, $3, $4, $5, $6, $7, $8, $9)
      on conflict (id) do update
-       set (title, published_at, summary, image_url, original_url, blocks) = ($4, $5, $6, $7, $8, $9)`,
+       set (title, published_at, summary, image_url, original_url, blocks)
+         = ($4, $5, $6, $7, $8, $9)`,
     [
       post.id,
       post.kind,

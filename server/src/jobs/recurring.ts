@@ -12,7 +12,7 @@ import { announceNews } from '../push/announceNews';
 import type { Services } from '../services';
 import { deleteFailedJobs } from './queue';
 
-export interface RecurringJob extends Ration {
+interface RecurringJob extends Ration {
   /** Retries follow within minutes. With one attempt, a failure waits for the next turn. */
   maxAttempts: number;
   run: (services: Services) => Promise<void>;

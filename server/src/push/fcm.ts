@@ -22,7 +22,7 @@ const errorReplySchema = jsonText.pipe(
 );
 
 export function createFcmSender({ url, account }: FcmSettings): PushSender {
-  // FCM takes one request a phone, and `fetch` spends several times the work and memory on each.
+  // FCM takes one request a phone, and `fetch` spends far more time and memory on each.
   const connections = new Pool(new URL(url).origin, {
     headersTimeout: SEND_TIMEOUT_MS,
     bodyTimeout: SEND_TIMEOUT_MS,

@@ -31,7 +31,7 @@ export type Outcome =
   | { type: 'retry'; reason: string; afterMs: number };
 
 /** Never throws: a failure is an outcome. */
-export type SendTo = (token: string) => Promise<Outcome>;
+type SendTo = (token: string) => Promise<Outcome>;
 
 export interface PushSender {
   platform: Platform;

@@ -4,7 +4,7 @@ import type { Queryable } from '../database/pool';
 import type { Platform } from './sender';
 
 /** The key is a digest of the token, by which a queued job refers to it. */
-export interface Recipient {
+interface Recipient {
   key: string;
   token: string;
 }
