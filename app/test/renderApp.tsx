@@ -6,7 +6,7 @@ import { Measured } from '../src/ui/Measured';
 import { CABIN } from './builders';
 import { fakePhone } from './fakes/phone';
 
-export const VIEW_SIZE = { width: 360, height: 600 };
+const VIEW_SIZE = { width: 360, height: 600 };
 
 beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
 

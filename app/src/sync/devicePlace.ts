@@ -71,7 +71,7 @@ export function setPrecision(
   void renewDevicePlace(data, services);
 }
 
-export function devicePlaceOf({ places }: AppData): Place | null {
+function devicePlaceOf({ places }: AppData): Place | null {
   return findPlace(places.getState().places, DEVICE_PLACE_ID);
 }
 

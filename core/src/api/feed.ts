@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-export const httpsUrlSchema = z.url({ protocol: /^https$/ });
+const httpsUrlSchema = z.url({ protocol: /^https$/ });
 
 export const postIdSchema = z.string().regex(/^[\w-]{1,64}$/);
 
-export const postSchema = z.object({
+const postSchema = z.object({
   id: postIdSchema,
   title: z.string().min(1),
   publishedAt: z.iso.datetime(),

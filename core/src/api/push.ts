@@ -15,4 +15,3 @@ export const pushRegistrationSchema = z.discriminatedUnion('platform', [
 export type PushRegistration = z.infer<typeof pushRegistrationSchema>;
 
 export const newsPayloadSchema = z.object({ type: z.literal('post'), postId: postIdSchema });
-export type NewsPayload = z.infer<typeof newsPayloadSchema>;

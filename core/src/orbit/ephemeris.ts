@@ -5,7 +5,7 @@ import type { Orbit } from './orbit';
 import { orbitFromTrajectory, type Trajectory } from './trajectory';
 
 /** Older elements give confident times that are many minutes wrong. */
-export const ELEMENTS_LIFE_MS = 21 * DAY_MS;
+const ELEMENTS_LIFE_MS = 21 * DAY_MS;
 
 /** Elements and a plan that was followed agree to about 5 km. */
 const ABANDONED_PLAN_KM = 50;
@@ -40,7 +40,7 @@ export function chooseEphemeris(elements: Elements, trajectory: Trajectory | nul
 }
 
 /** The plan where it reaches, and the elements elsewhere. */
-export function orbitAt({ plan, fromElements }: Ephemeris, timeMs: number): Orbit {
+function orbitAt({ plan, fromElements }: Ephemeris, timeMs: number): Orbit {
   return plan && isWithin(plan.covers, timeMs) ? plan.orbit : fromElements;
 }
 

@@ -21,7 +21,7 @@ export function MapboxLayers({
       <ShapeSource id="night" shape={night}>
         <FillLayer
           id="night"
-          style={{ fillColor: palette.background, fillOpacity: 0.5, fillAntialias: false }}
+          style={{ fillColor: palette.background, fillOpacity: 0.4, fillAntialias: false }}
         />
       </ShapeSource>
       <ShapeSource id="footprint" shape={station?.footprint ?? NOTHING}>

@@ -21,7 +21,7 @@ export function ShapesLayer({ frame, shapes }: { frame: Frame; shapes: MapShapes
 
   return (
     <MapLayer frame={frame}>
-      <Path d={nightPath} fill={palette.background} fillOpacity={0.5} />
+      <Path d={nightPath} fill={palette.background} fillOpacity={0.4} />
       {station && (
         <G fill="none" stroke={palette.station} strokeLinecap="round">
           <Path
