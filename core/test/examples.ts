@@ -14,6 +14,16 @@ export const AFTER_REBOOST = {
   line2: '2 25544  51.6303 212.9192 0006761 256.1012 103.9224 15.48894567574489',
 };
 
+/** Ten nights in which the station hardly enters the shadow, which make 45 sightings. */
+export const LONGEST_LIST = {
+  from: '2025-12-02T22:52:24Z',
+  place: { lat: -40.0, lon: 65.0 },
+  elements: {
+    line1: '1 25544U 98067A   25335.57620885  .00008648  00000+0  16366-3 0  9999',
+    line2: '2 25544  51.6309 197.7449 0003647 190.9481 169.1428 15.49226524541123',
+  },
+};
+
 export const CABIN = { lat: 45.5, lon: -73.6 };
 export const LONDON = { lat: 51.5, lon: -0.12 };
 export const SYDNEY = { lat: -33.87, lon: 151.21 };

@@ -30,10 +30,11 @@ test('the list', async ({ page }) => {
 });
 
 test('during a pass', async ({ page }) => {
-  await startWithLocation(page, 'clock=2027-01-11T00:27:40Z');
+  await startWithLocation(page, 'clock=2027-01-11T00:28:04Z');
   await openTab(page, 'AR');
   await press(page, 'Skip');
-  await turnPhone(page, 'Right', 20);
+  await turnPhone(page, 'Right', 21);
+  await turnPhone(page, 'Up', 1);
   await shoot(page, 'ar');
 });
 

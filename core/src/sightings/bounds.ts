@@ -65,23 +65,24 @@ export function stretchFinder(orbit: Orbit, observer: Observer): (timeMs: number
     const deepForMs = (limits.deepNightRad - sunElevationRad) / limits.placeRadPerMs;
     if (deepForMs > 0) return hiddenFor(deepForMs);
 
-    // Shadow and height: the station must fly to the shadow's edge, or to the minimum elevation.
     const stationKm = orbit.positionKmAt(timeMs);
-    const litForMs = sunlightMarginKm(stationKm, sun) / STATION_KM_PER_MS;
-    const highForMs = heightMarginKm(stationKm, standpoint) / limits.climbKmPerMs;
-    if (highForMs > 0) {
-      if (litForMs <= 0) return hiddenFor(-litForMs);
-      return { isVisible: true, lastsMs: Math.min(darkForMs, litForMs, highForMs) };
+    const gapRad = angleBetweenRad(standpoint.positionKm, stationKm) - limits.reachRad;
+    if (gapRad > 0) {
+      const velocity = velocityKmS(orbit, timeMs, stationKm);
+      const isLeaving = dot(velocity, standpoint.positionKm) < 0;
+      return hiddenFor(
+        Math.max(
+          untilUnderOrbitMs(standpoint.positionKm, cross(stationKm, velocity), limits),
+          untilNearMs(gapRad, isLeaving, limits),
+        ),
+      );
     }
 
-    const velocity = velocityKmS(orbit, timeMs, stationKm);
-    return hiddenFor(
-      Math.max(
-        -litForMs,
-        untilUnderOrbitMs(standpoint.positionKm, stationKm, velocity, limits),
-        untilNearMs(standpoint.positionKm, stationKm, velocity, limits),
-      ),
-    );
+    // Shadow and height: the station must fly to the shadow's edge, or to the minimum elevation.
+    const litForMs = sunlightMarginKm(stationKm, sun) / STATION_KM_PER_MS;
+    const highForMs = heightMarginKm(stationKm, standpoint) / limits.climbKmPerMs;
+    const visibleForMs = Math.min(darkForMs, litForMs, highForMs);
+    return visibleForMs > 0 ? { isVisible: true, lastsMs: visibleForMs } : hiddenFor(-visibleForMs);
   };
 }
 
@@ -104,22 +105,14 @@ function limitsOf({ maxRadiusKm }: Orbit, observer: Observer): Limits {
 }
 
 /** Plane: the Earth must turn the place to within reach of the plane that the station flies in. */
-function untilUnderOrbitMs(
-  placeKm: Vector,
-  stationKm: Vector,
-  velocity: Vector,
-  limits: Limits,
-): number {
-  const offPlaneRad = Math.abs(Math.PI / 2 - angleBetweenRad(placeKm, cross(stationKm, velocity)));
+function untilUnderOrbitMs(placeKm: Vector, orbitNormal: Vector, limits: Limits): number {
+  const offPlaneRad = Math.abs(Math.PI / 2 - angleBetweenRad(placeKm, orbitNormal));
   return (offPlaneRad - limits.reachRad) / limits.placeRadPerMs;
 }
 
 /** Distance: the station must come within reach. If it is leaving, that takes over half an orbit. */
-function untilNearMs(placeKm: Vector, stationKm: Vector, velocity: Vector, limits: Limits): number {
-  const gapRad = angleBetweenRad(placeKm, stationKm) - limits.reachRad;
-  const isLeaving = gapRad > 0 && dot(velocity, placeKm) < 0;
-  const toFlyRad = isLeaving ? Math.PI - limits.reachRad : gapRad;
-  return toFlyRad / STATION_RAD_PER_MS;
+function untilNearMs(gapRad: number, isLeaving: boolean, { reachRad }: Limits): number {
+  return (isLeaving ? Math.PI - reachRad : gapRad) / STATION_RAD_PER_MS;
 }
 
 function angleBetweenRad(a: Vector, b: Vector): number {
