@@ -1,6 +1,6 @@
 /** Exports both phone bundles as a release would, reports their size, and fails if either holds a stand-in. */
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { EXPO_ENV } from './expoEnv';
@@ -8,12 +8,21 @@ import { EXPO_ENV } from './expoEnv';
 const APP = join(__dirname, '../../app');
 const NOT_FOR_RELEASE = /^\/(dev|\w+\/test|node_modules\/(react-native-web|@sighting\/dev))\//;
 
+// A Metro cache of its own, so that the made-up address below cannot get into a real build.
+const TMPDIR = join(APP, '.expo/bundle-check');
+mkdirSync(TMPDIR, { recursive: true });
+
 execFileSync(
   'npx',
   ['expo', 'export', '--platform', 'ios', '--platform', 'android', '--source-maps'],
   {
     cwd: APP,
-    env: { ...process.env, ...EXPO_ENV, EXPO_PUBLIC_BACKEND_URL: 'https://backend.example' },
+    env: {
+      ...process.env,
+      ...EXPO_ENV,
+      TMPDIR,
+      EXPO_PUBLIC_BACKEND_URL: 'https://backend.example',
+    },
     stdio: ['ignore', 'ignore', 'inherit'],
   },
 );
