@@ -22,7 +22,7 @@ test('with location denied, a city is found and is still there after a reload', 
 
   await page.reload();
 
-  await expect(page.getByText('Tokyo time')).toBeVisible();
+  await expect(page.getByText('Tokyo time', { exact: true })).toBeVisible();
 });
 
 test('the live map moves, and the globe goes on from there', async ({ page }) => {
