@@ -58,17 +58,12 @@ export async function deletePlace(
 }
 
 /** With rounded precision, the exact fix is not even kept. */
-export function setPrecision(
-  data: AppData,
-  services: LocationServices,
-  precision: Precision,
-): void {
+export function setPrecision(data: AppData, precision: Precision): void {
   data.settings.setState({ precision });
   const held = devicePlaceOf(data);
   if (!held) return;
   const point = atPrecision(held, precision);
   savePlace(data, { ...point, name: nameOf(point) });
-  void renewDevicePlace(data, services);
 }
 
 function devicePlaceOf({ places }: AppData): Place | null {

@@ -57,6 +57,7 @@ export function startReactions(data: AppData, services: Services): Unsubscribe {
     }),
     onChange(data.settings, ({ welcomeDone }) => welcomeDone, refresh),
     onChange(data.places, (list) => activePlaceOf(list)?.id, relocate),
+    onChange(data.settings, ({ precision }) => precision, relocate),
 
     data.places.subscribe(recompute),
     onChange(data.orbit, ({ ephemeris }) => ephemeris, recompute),

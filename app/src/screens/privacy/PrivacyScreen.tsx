@@ -44,7 +44,7 @@ export function PrivacyScreen({ onCleared }: { onCleared: () => void }): ReactEl
           options={['exact', 'rounded'] as const}
           labelOf={(option) => t(`privacy.${option}`)}
           selected={chosen.precision}
-          onSelect={(precision) => setPrecision(data, services, precision)}
+          onSelect={(precision) => setPrecision(data, precision)}
         />
         <Text variant="small" color="muted">
           {t('privacy.precisionText')}
