@@ -33,20 +33,28 @@ export function draftOf({ name, lat, lon, timeZone }: PickedPlace): PlaceDraft {
   return { name, lat: String(lat), lon: String(lon), timeZone };
 }
 
-export function readDraft(
+/** Quick enough for every keystroke. */
+export function checkDraft(
   draft: PlaceDraft,
   letters: HemisphereLetters,
-): { details: PlaceDetails | null; faults: DraftFaults } {
+): { place: PickedPlace | null; faults: DraftFaults } {
   const typedPair = draft.lon.trim() === '' ? splitPair(draft.lat, letters) : null;
   const lat = parseCoordinate((typedPair ?? draft).lat, 'lat', letters);
   const lon = parseCoordinate((typedPair ?? draft).lon, 'lon', letters);
   const name = draft.name.normalize().replace(/\s+/g, ' ').trim();
 
   const faults = { name: nameFault(name), lat: lat.fault, lon: lon.fault };
-  if (faults.name || lat.fault || lon.fault) return { details: null, faults };
+  if (faults.name || lat.fault || lon.fault) return { place: null, faults };
+  return { place: { name, lat: lat.degrees, lon: lon.degrees, timeZone: draft.timeZone }, faults };
+}
 
-  const point = { lat: lat.degrees, lon: lon.degrees };
-  return { details: { name, ...point, timeZone: timeZoneAt(point, draft.timeZone) }, faults };
+/** For saving: it also settles the time zone, which can take a scan of the city list. */
+export function readDraft(
+  draft: PlaceDraft,
+  letters: HemisphereLetters,
+): { details: PlaceDetails | null; faults: DraftFaults } {
+  const { place, faults } = checkDraft(draft, letters);
+  return { details: place && { ...place, timeZone: timeZoneAt(place, place.timeZone) }, faults };
 }
 
 function nameFault(name: string): DraftFaults['name'] {

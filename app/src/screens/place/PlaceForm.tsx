@@ -7,6 +7,7 @@ import { cityTable } from '../../model/places/cityTable';
 import { splitPair, type Axis } from '../../model/places/coordinates';
 import { MAX_NAME_LENGTH, type PlaceDetails } from '../../model/places/place';
 import {
+  checkDraft,
   draftOf,
   readDraft,
   type DraftFaults,
@@ -36,7 +37,7 @@ export function PlaceForm({ draft, onChange, onSave }: Props): ReactElement {
   const letters = hemisphereLetters(wording);
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
   const [isMapOpen, setIsMapOpen] = useState(false);
-  const faults: DraftFaults = hasTriedSaving ? readDraft(draft, letters).faults : {};
+  const faults: DraftFaults = hasTriedSaving ? checkDraft(draft, letters).faults : {};
 
   function save(): void {
     setHasTriedSaving(true);
@@ -65,7 +66,7 @@ export function PlaceForm({ draft, onChange, onSave }: Props): ReactElement {
       <Button icon={MapIcon} label={t('place.pickOnMap')} onPress={() => setIsMapOpen(true)} />
       {isMapOpen && (
         <MapPicker
-          near={readDraft(draft, letters).details}
+          near={checkDraft(draft, letters).place}
           onPick={pick}
           onClose={() => setIsMapOpen(false)}
         />
