@@ -2,15 +2,11 @@ import { defineConfig } from '@playwright/test';
 
 import { CHROMIUM } from './scripts/chromium';
 import { EXPO_ENV } from './scripts/expoEnv';
+import { DATABASE_URL, siblingDatabaseUrl } from './server/databases';
 
 /** Ports and a database of their own, so that `npm run dev` can run at the same time. */
 const BACKEND_PORT = '3010';
 const PREVIEW_PORT = '8092';
-
-const database = new URL(
-  process.env.DATABASE_URL ?? 'postgres://postgres@localhost:5432/space_station_sighting',
-);
-database.pathname += '_journeys';
 
 export default defineConfig({
   projects: [
@@ -34,7 +30,7 @@ export default defineConfig({
   webServer: [
     {
       command: 'tsx server/main.ts --offline',
-      env: { PORT: BACKEND_PORT, DATABASE_URL: database.href },
+      env: { PORT: BACKEND_PORT, DATABASE_URL: siblingDatabaseUrl(DATABASE_URL, 'journeys') },
       url: `http://localhost:${BACKEND_PORT}/v1/satellites/25544/trajectory`,
     },
     {

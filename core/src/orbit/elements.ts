@@ -18,7 +18,7 @@ const LINE_2 =
   /^2 \d{5}( [\d ]{3}\.\d{4}){2} \d{7}( [\d ]{3}\.\d{4}){2} [\d ]{2}\.\d{8}[\d ]{5}\d$/;
 
 /** The search's speed limits hold for any orbit that stays within these heights. */
-const PLAUSIBLE_HEIGHT_KM = { lowest: 200, highest: 600 };
+export const PLAUSIBLE_HEIGHT_KM = { lowest: 200, highest: 600 };
 
 /** The product looks at most this far past the epoch: 90 days from the last trusted one. */
 const FARTHEST_USE_MS = 112 * DAY_MS;

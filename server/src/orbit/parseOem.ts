@@ -2,6 +2,7 @@ import {
   EARTH_RADIUS_KM,
   INTERPOLATION_ROWS,
   MINUTE_MS,
+  PLAUSIBLE_HEIGHT_KM,
   SECOND_MS,
   temeFromJ2000,
   type Trajectory,
@@ -23,8 +24,6 @@ const SHORTEST_STEP_MS = 210 * SECOND_MS;
 
 /** A longer step means that rows are missing. */
 const LONGEST_STEP_MS = 10 * MINUTE_MS;
-
-const PLAUSIBLE_HEIGHT_KM = { lowest: 200, highest: 600 };
 
 const UTC_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(?=Z?$)/;
 const NO_DATA = /^(COMMENT|META_START|META_STOP|$)/;
