@@ -74,6 +74,7 @@ async function replaceAll(plan: PlannedAlert[]): Promise<void> {
   const toSet = plan.filter((alert) => !isAboutToFire(alert));
   await Promise.all(toSet.map((alert) => schedule(alert, Math.max(alert.fireAtMs, earliestMs))));
 
+  // An empty plan, as when alerts are switched off, spares nothing.
   const toCancel = pending
     .filter(({ identifier }) => !plan.some(({ id }) => id === identifier))
     .filter((request) => plan.length === 0 || !isRunningLate(request));
